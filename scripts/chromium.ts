@@ -1,0 +1,19 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+    const executablePath =
+        process.env.CHROMIUM_PATH ??
+        EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+    if (!executablePath) {
+        throw new Error(`None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
+    }
+    return executablePath;
+}
+
+/** Playwright launch options for the Chromium installed on the system. */
+export function getChromiumLaunchOptions(): LaunchOptions {
+    return { executablePath: findChromium(), args: ['--disable-quic'] };
+}
