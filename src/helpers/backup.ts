@@ -16,7 +16,7 @@ export interface Backup {
 
 export type BackupError =
     | { cause: 'tooLarge' | 'unreadable' | 'wrongFile' | 'damaged' | 'newerVersion' }
-    | { cause: 'impossibleCount'; countNumber: number };
+    | { cause: 'impossibleCount'; position: number };
 
 export type BackupResult = { backup: Backup } | { error: BackupError };
 
@@ -41,7 +41,7 @@ function parseCounts(values: unknown[]): EndedCountWithKicks[] | BackupError {
         const previousIdCount = ids.size;
         if (count) [count, ...count.kicks].forEach(({ id }) => ids.add(id));
         if (!count || ids.size !== previousIdCount + 1 + count.kickCount) {
-            return { cause: 'impossibleCount', countNumber: counts.length + 1 };
+            return { cause: 'impossibleCount', position: counts.length + 1 };
         }
         counts.push(count);
     }

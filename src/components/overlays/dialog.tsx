@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useLocale } from '@/hooks/use-locale';
+
+import type { ButtonProps } from '../buttons/button';
+import { ButtonPair } from '../buttons/button-pair';
+import { Overlay } from './overlay';
+import { Sheet, type SheetProps } from './sheet';
+
+interface DialogProps extends Omit<SheetProps, 'actions'> {
+    confirm: ButtonProps;
+    /** Replaces the Cancel button. */
+    decline?: ButtonProps;
+}
+
+/** A question with two answers, for the `dialog` slot of a Screen. */
+export function Dialog({ confirm, decline, ...props }: DialogProps): ReactElement {
+    const { t } = useLocale();
+    const cancel = { label: t('common.cancel'), onPress: props.onDismiss };
+    return (
+        <Overlay dimColor="scrim">
+            <Sheet actions={<ButtonPair start={decline ?? cancel} end={confirm} />} {...props} />
+        </Overlay>
+    );
+}

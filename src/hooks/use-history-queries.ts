@@ -1,0 +1,93 @@
+import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import {
+    getCountPage,
+    getEndedCount,
+    getUsualRange,
+    PAGE_SIZE,
+    type CountKey,
+} from '@/crud/counts';
+import {
+    getChartData,
+    getCountedPeriod,
+    getPeriodTotals,
+    type PeriodTotals,
+} from '@/crud/statistics';
+import type { Database } from '@/db/database';
+import type { ChartData } from '@/helpers/chart-geometry';
+import type { EndedCount, EndedCountWithKicks } from '@/helpers/count';
+import type { Period } from '@/helpers/local-day';
+import { getChartPeriod, getExportPeriod, type ExportRange } from '@/helpers/periods';
+import type { UsualRange } from '@/helpers/usual-range';
+
+import { useApp, useEnvironment } from './use-app';
+
+export interface CountDetail {
+    count: EndedCountWithKicks;
+    /** The range as of this count. Null for a stopped count. */
+    usualRange: UsualRange | null;
+}
+
+export interface RangeOverview extends PeriodTotals {
+    period: Period;
+    /** The newest chart of the range. */
+    chart: ChartData;
+}
+
+interface CountList {
+    counts: EndedCount[] | undefined;
+    isError: boolean;
+    loadNextPage: () => void;
+}
+
+/** Reads only while its screen is focused, so a tap never pays for the screens behind Count. */
+function useDatabaseQuery<Data>(
+    queryKey: (string | number)[],
+    read: (database: Database) => Data,
+): UseQueryResult<Data> {
+    const { getDatabase } = useApp();
+    return useQuery({ queryKey, queryFn: () => read(getDatabase()), enabled: useIsFocused() });
+}
+
+export function useCountDetail(id: string): UseQueryResult<CountDetail | null> {
+    return useDatabaseQuery(['count', id], (database) => {
+        const count = getEndedCount(database, id);
+        if (!count) return null;
+        const usualRange = count.status === 'completed' ? getUsualRange(database, count) : null;
+        return { count, usualRange };
+    });
+}
+
+export function useUsualRange(): UseQueryResult<UsualRange | null> {
+    return useDatabaseQuery(['usualRange'], (database) => getUsualRange(database));
+}
+
+export function useRangeOverview(range: ExportRange): UseQueryResult<RangeOverview> {
+    const today = useEnvironment((state) => state.today);
+    return useDatabaseQuery(['overview', range, today], (database) => {
+        const counted = getCountedPeriod(database);
+        const period = getExportPeriod(range, today, counted);
+        const chart = getChartData(
+            database,
+            getChartPeriod(range, period, counted?.lastDay ?? today),
+        );
+        return { period, chart, ...getPeriodTotals(database, period) };
+    });
+}
+
+export function useCountList(): CountList {
+    const { getDatabase } = useApp();
+    const { data, isError, isFetching, fetchNextPage } = useInfiniteQuery({
+        queryKey: ['countList'],
+        queryFn: ({ pageParam }) => getCountPage(getDatabase(), pageParam),
+        initialPageParam: null as CountKey | null,
+        getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : null),
+        enabled: useIsFocused(),
+    });
+    return {
+        counts: data?.pages.flat(),
+        isError,
+        loadNextPage: () => void (isFetching || fetchNextPage()),
+    };
+}

@@ -1,0 +1,2 @@
+export { RootNavigator as default } from '@/navigators/root';
+export { CrashScreen as ErrorBoundary } from '@/screens/crash';

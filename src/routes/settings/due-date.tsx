@@ -1,0 +1,1 @@
+export { DueDateScreen as default } from '@/screens/settings/due-date';

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { ContactGuidance } from '@/components/counts/contact-guidance';
+import { ResultDetails } from '@/components/counts/result-details';
+import { SaveBanner } from '@/components/feedback/save-banner';
+import { Separator } from '@/components/layout/separator';
+import { Overlay } from '@/components/overlays/overlay';
+import { Sheet } from '@/components/overlays/sheet';
+import { Text } from '@/components/primitives/text';
+import type { EndedCount } from '@/helpers/count';
+import { useCount } from '@/hooks/use-app';
+import { useCountDetail } from '@/hooks/use-history-queries';
+import { useLocale } from '@/hooks/use-locale';
+import { formatResultSummary } from '@/locale/phrases';
+
+import { useCountPhase } from '../hooks/use-count-phase';
+
+function ResultCard({ count }: { count: EndedCount }): ReactElement {
+    const locale = useLocale();
+    const dismissResult = useCount((state) => state.dismissResult);
+    const { data: detail } = useCountDetail(count.id);
+
+    return (
+        <Overlay dimColor="tapScrim">
+            <Sheet title={formatResultSummary(locale, count)} onDismiss={dismissResult}>
+                <SaveBanner />
+                <ResultDetails count={count} usualRange={detail?.usualRange ?? null} />
+                <Separator />
+                <ContactGuidance />
+            </Sheet>
+        </Overlay>
+    );
+}
+
+/** The count is still running, so the bump above this sheet stays live. */
+function StopConfirmation(): ReactElement {
+    const { t } = useLocale();
+    const cancelStop = useCount((state) => state.cancelStop);
+    return (
+        <Overlay>
+            <Sheet title={t('count.stopTitle')} onDismiss={cancelStop}>
+                <Text color="textMuted">{t('count.stopBody')}</Text>
+                <Separator />
+                <ContactGuidance />
+            </Sheet>
+        </Overlay>
+    );
+}
+
+/** The sheets over the tap area. Their buttons are in Controls, outside it. */
+export function CountSheets(): ReactElement | null {
+    const result = useCount((state) => state.result);
+    const phase = useCountPhase();
+    if (result) return <ResultCard count={result} />;
+    return phase === 'confirmingStop' ? <StopConfirmation /> : null;
+}
+
+/** The banner in the tap area. An open result card shows its own. */
+export function CountSaveBanner(): ReactElement | null {
+    return useCountPhase() === 'result' ? null : <SaveBanner />;
+}

@@ -1,0 +1,29 @@
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+/** Text over the tap target. Touches pass through it, unless it does not fit and has to scroll. */
+export function OverflowScroll({ children }: PropsWithChildren): ReactElement {
+    const [availableHeight, setAvailableHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const isOverflowing = contentHeight > availableHeight + 1;
+    const content = (
+        <View onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
+            {children}
+        </View>
+    );
+
+    return (
+        <View
+            pointerEvents={isOverflowing ? 'auto' : 'none'}
+            onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+            style={styles.container}
+        >
+            {isOverflowing ? <ScrollView persistentScrollbar>{content}</ScrollView> : content}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    container: { flexShrink: 1, overflow: 'hidden' },
+});

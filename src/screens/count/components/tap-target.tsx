@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useApp, useCount } from '@/hooks/use-app';
+import { useLocale } from '@/hooks/use-locale';
+import { useFocusReturn } from '@/hooks/use-screen-reader';
+import { getKickCount } from '@/stores/count';
+
+import { useCountPhase } from '../hooks/use-count-phase';
+
+/** A screen reader's double-tap sends no touch-down, and each system delivers it differently. */
+function getActivationProps(onActivate: () => void): ViewProps {
+    return Platform.OS === 'android'
+        ? { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: onActivate }
+        : { onAccessibilityTap: onActivate };
+}
+
+/** The invisible surface under the number and the illustration. Every touch-down is a kick. */
+export function TapTarget({ onKick }: { onKick: (kickNumber: number) => void }): ReactElement {
+    const { t, language } = useLocale();
+    const { services, countStore, settingsStore } = useApp();
+    const kickCount = useCount(getKickCount);
+    const phase = useCountPhase();
+    const targetRef = useFocusReturn<View>(phase === 'confirmingStop' || phase === 'result');
+
+    function recordKick(): void {
+        const kickNumber = countStore.getState().recordKick();
+        if (kickNumber === null) return;
+        if (settingsStore.getState().hapticsOn) services.playHaptic();
+        services.screenReader.announce(t('count.recordKick', { kicks: kickNumber }));
+        onKick(kickNumber);
+    }
+
+    // A tap gesture or a Pressable would miss a second finger. iOS batches fingers in one event.
+    const gesture = Gesture.Manual()
+        .runOnJS(true)
+        .onTouchesDown((event) => event.changedTouches.forEach(recordKick))
+        .withTestId('kick');
+
+    return (
+        <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.fill}>
+                <View
+                    ref={targetRef}
+                    accessible
+                    role="button"
+                    aria-label={t('count.recordKick', { kicks: kickCount })}
+                    aria-disabled={phase === 'result'}
+                    accessibilityLanguage={language}
+                    style={styles.fill}
+                    {...getActivationProps(recordKick)}
+                />
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    fill: { position: 'absolute', inset: 0 },
+});

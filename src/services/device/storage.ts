@@ -1,0 +1,12 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import type { KeyValueStorage } from '../types';
+
+export function createStorage(): KeyValueStorage {
+    const mmkv = createMMKV({ id: 'settings' });
+    return {
+        getString: (key) => mmkv.getString(key),
+        setString: (key, value) => mmkv.set(key, value),
+        clear: () => mmkv.clearAll(),
+    };
+}
