@@ -132,7 +132,7 @@ const IMAGES: Record<string, ImageDefinition> = {
     'adaptive-icon-monochrome.png': { content: drawGlyph(12), bleed: ADAPTIVE_BLEED },
     'splash.png': { content: drawSplash(LIGHT), bleed: ADAPTIVE_BLEED },
     'splash-dark.png': { content: drawSplash(DARK), bleed: ADAPTIVE_BLEED },
-    'favicon.png': { content: drawFavicon(LIGHT), pixelSize: 96 },
+    '../dev/public/favicon.png': { content: drawFavicon(LIGHT), pixelSize: 96 },
 };
 
 async function generateIcons(): Promise<void> {

@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <meta name="color-scheme" content="light dark" />
+        <title>Little Ten</title>
+        <link rel="icon" href="/favicon.png" />
+        <link rel="stylesheet" href="/preview.css" />
+    </head>
+    <body>
+        <main id="root"></main>
+    </body>
+</html>
