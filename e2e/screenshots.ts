@@ -14,7 +14,10 @@ for (const colorScheme of ['light', 'dark']) {
     for (const name of Object.keys(STATES)) {
         test(`${name} ${colorScheme}`, async ({ page }) => {
             await page.emulateMedia({ colorScheme });
-            await openState(await createPreview(page, { language: APP_LANGUAGE, fontScale: FONT_SCALE }), name);
+            await openState(
+                await createPreview(page, { language: APP_LANGUAGE, fontScale: FONT_SCALE }),
+                name,
+            );
             await page.waitForTimeout(ANIMATION_DURATION_MS);
             const outputDirectory = `screenshots/${APP_LANGUAGE}-${SIZE}-${FONT_SCALE}x-${colorScheme}`;
             await page.screenshot({ path: `${outputDirectory}/${name}.png` });

@@ -26,7 +26,9 @@ export async function createPreview(page, { language = 'en', fontScale = 1 } = {
         sendTouch,
 
         async open(path, parameters) {
-            await page.goto(`${path}?${new URLSearchParams({ language, fontScale, ...parameters })}`);
+            await page.goto(
+                `${path}?${new URLSearchParams({ language, fontScale, ...parameters })}`,
+            );
             await expect(page.getByRole('heading').first()).toBeVisible();
         },
 
@@ -47,7 +49,11 @@ export async function createPreview(page, { language = 'en', fontScale = 1 } = {
         async pickFile(text) {
             const chooser = page.waitForEvent('filechooser');
             await getByKey('button', 'backup.choose').click();
-            const file = { name: 'file.json', mimeType: 'application/json', buffer: Buffer.from(text) };
+            const file = {
+                name: 'file.json',
+                mimeType: 'application/json',
+                buffer: Buffer.from(text),
+            };
             await (await chooser).setFiles(file);
         },
     };

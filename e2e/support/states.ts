@@ -8,7 +8,12 @@ const PHONE = '+442079460000';
 
 function createBackupText() {
     const createdAt = Date.UTC(2027, 0, 10);
-    const settings = { dueDate: '2027-03-22', careTeamPhone: PHONE, hapticsOn: true, appearance: 'dark' };
+    const settings = {
+        dueDate: '2027-03-22',
+        careTeamPhone: PHONE,
+        hapticsOn: true,
+        appearance: 'dark',
+    };
     return serializeBackup({ createdAt, settings, counts: createSampleHistory(31, createdAt) });
 }
 
@@ -35,15 +40,24 @@ async function passLanguagePicker(preview) {
 export const STATES = {
     language: {
         scenario: 'first-launch',
-        act: (preview) => preview.page.getByRole('radio', { name: preview.locale.nativeName, exact: true }).click(),
+        act: (preview) =>
+            preview.page
+                .getByRole('radio', { name: preview.locale.nativeName, exact: true })
+                .click(),
         expectedKey: 'languagePicker.title',
     },
-    welcome: { scenario: 'first-launch', act: passLanguagePicker, expectedKey: 'safety.disclaimer' },
+    welcome: {
+        scenario: 'first-launch',
+        act: passLanguagePicker,
+        expectedKey: 'safety.disclaimer',
+    },
     'welcome-date-picker': {
         scenario: 'first-launch',
         async act(preview) {
             await passLanguagePicker(preview);
-            await preview.page.getByRole('button', { name: preview.locale.t('dueDate.title') }).click();
+            await preview.page
+                .getByRole('button', { name: preview.locale.t('dueDate.title') })
+                .click();
         },
         expectedKey: 'common.cancel',
     },
@@ -64,7 +78,11 @@ export const STATES = {
         },
         expectedKey: 'count.addNote',
     },
-    'count-completed': { scenario: 'no-counts', act: (preview) => preview.tapBump(10), expectedKey: 'count.addNote' },
+    'count-completed': {
+        scenario: 'no-counts',
+        act: (preview) => preview.tapBump(10),
+        expectedKey: 'count.addNote',
+    },
     'count-stopped': {
         scenario: 'active-count',
         async act(preview) {
@@ -74,7 +92,11 @@ export const STATES = {
         expectedKey: 'result.stopped',
     },
     'count-auto-stop-idle': { scenario: 'auto-stopped', expectedKey: 'count.idleTitle' },
-    'count-auto-stop-active': { scenario: 'auto-stopped', act: (preview) => preview.tapBump(2), expectedKey: 'count.ofTarget' },
+    'count-auto-stop-active': {
+        scenario: 'auto-stopped',
+        act: (preview) => preview.tapBump(2),
+        expectedKey: 'count.ofTarget',
+    },
     'count-save-failure': {
         scenario: 'active-count',
         fault: 'write',
@@ -88,7 +110,12 @@ export const STATES = {
         expectedKey: 'count.addNote',
     },
     urgent: { path: '/urgent', scenario: 'no-counts', expectedKey: 'safety.urgent.title' },
-    'urgent-with-phone': { path: '/urgent', scenario: 'no-counts', phone: PHONE, expectedKey: 'safety.urgent.call' },
+    'urgent-with-phone': {
+        path: '/urgent',
+        scenario: 'no-counts',
+        phone: PHONE,
+        expectedKey: 'safety.urgent.call',
+    },
     'urgent-call-failure': {
         path: '/urgent',
         scenario: 'no-counts',
@@ -99,18 +126,44 @@ export const STATES = {
     },
     history: { path: '/history', scenario: 'pregnancy', expectedKey: 'range.title' },
     'history-empty': { path: '/history', scenario: 'no-counts', expectedKey: 'history.emptyTitle' },
-    'history-one-count': { path: '/history', scenario: 'one-count', expectedKey: 'history.last28Days' },
-    'history-only-stopped': { path: '/history', scenario: 'only-stopped', expectedKey: 'history.last28Days' },
-    'history-auto-stopped': { path: '/history', scenario: 'auto-stopped', expectedKey: 'status.autoStopped' },
-    'history-nothing-recent': { path: '/history', scenario: 'old-counts', expectedKey: 'history.noRecentCounts' },
+    'history-one-count': {
+        path: '/history',
+        scenario: 'one-count',
+        expectedKey: 'history.last28Days',
+    },
+    'history-only-stopped': {
+        path: '/history',
+        scenario: 'only-stopped',
+        expectedKey: 'history.last28Days',
+    },
+    'history-auto-stopped': {
+        path: '/history',
+        scenario: 'auto-stopped',
+        expectedKey: 'status.autoStopped',
+    },
+    'history-nothing-recent': {
+        path: '/history',
+        scenario: 'old-counts',
+        expectedKey: 'history.noRecentCounts',
+    },
     'history-read-error': {
         scenario: 'no-counts',
         fault: 'read',
         act: (preview) => preview.press('tabs.history', 'tab'),
         expectedKey: 'errors.readTitle',
     },
-    detail: { path: '/history', scenario: 'pregnancy', act: (preview) => openCount(preview, 'completed'), expectedKey: 'detail.strength' },
-    'detail-stopped': { path: '/history', scenario: 'three-counts', act: (preview) => openCount(preview, 'stopped'), expectedKey: 'result.stopped' },
+    detail: {
+        path: '/history',
+        scenario: 'pregnancy',
+        act: (preview) => openCount(preview, 'completed'),
+        expectedKey: 'detail.strength',
+    },
+    'detail-stopped': {
+        path: '/history',
+        scenario: 'three-counts',
+        act: (preview) => openCount(preview, 'stopped'),
+        expectedKey: 'result.stopped',
+    },
     'detail-delete-confirmation': {
         path: '/history',
         scenario: 'one-count',
@@ -130,15 +183,56 @@ export const STATES = {
         expectedKey: 'export.failed',
     },
     learn: { path: '/learn', scenario: 'no-counts', expectedKey: 'learn.thisWeek' },
-    'learn-no-due-date': { path: '/learn', scenario: 'no-counts', dueInDays: 'none', expectedKey: 'dueDate.add' },
-    'learn-before-week-28': { path: '/learn', scenario: 'no-counts', dueInDays: 140, expectedKey: 'learn.lookingAhead' },
-    'learn-after-week-42': { path: '/learn', scenario: 'no-counts', dueInDays: -60, expectedKey: 'dueDate.change' },
-    'article-basics': { path: '/articles/how-to-count', scenario: 'no-counts', expectedKey: 'learn.keyPoint' },
-    'article-placenta': { path: '/articles/anterior-placenta', scenario: 'no-counts', expectedKey: 'learn.keyPoint' },
-    'article-myths': { path: '/articles/myth-calling-again', scenario: 'no-counts', expectedKey: 'learn.keyPoint' },
-    settings: { path: '/settings', scenario: 'no-counts', phone: PHONE, expectedKey: 'settings.haptics' },
-    'settings-due-date': { path: '/settings/due-date', scenario: 'no-counts', expectedKey: 'dueDate.clear' },
-    'settings-phone': { path: '/settings/phone', scenario: 'no-counts', phone: PHONE, expectedKey: 'phone.remove' },
+    'learn-no-due-date': {
+        path: '/learn',
+        scenario: 'no-counts',
+        dueInDays: 'none',
+        expectedKey: 'dueDate.add',
+    },
+    'learn-before-week-28': {
+        path: '/learn',
+        scenario: 'no-counts',
+        dueInDays: 140,
+        expectedKey: 'learn.lookingAhead',
+    },
+    'learn-after-week-42': {
+        path: '/learn',
+        scenario: 'no-counts',
+        dueInDays: -60,
+        expectedKey: 'dueDate.change',
+    },
+    'article-basics': {
+        path: '/articles/how-to-count',
+        scenario: 'no-counts',
+        expectedKey: 'learn.keyPoint',
+    },
+    'article-placenta': {
+        path: '/articles/anterior-placenta',
+        scenario: 'no-counts',
+        expectedKey: 'learn.keyPoint',
+    },
+    'article-myths': {
+        path: '/articles/myth-calling-again',
+        scenario: 'no-counts',
+        expectedKey: 'learn.keyPoint',
+    },
+    settings: {
+        path: '/settings',
+        scenario: 'no-counts',
+        phone: PHONE,
+        expectedKey: 'settings.haptics',
+    },
+    'settings-due-date': {
+        path: '/settings/due-date',
+        scenario: 'no-counts',
+        expectedKey: 'dueDate.clear',
+    },
+    'settings-phone': {
+        path: '/settings/phone',
+        scenario: 'no-counts',
+        phone: PHONE,
+        expectedKey: 'phone.remove',
+    },
     'settings-phone-error': {
         path: '/settings/phone',
         scenario: 'no-counts',
@@ -152,15 +246,29 @@ export const STATES = {
         path: '/settings',
         scenario: 'no-counts',
         async act(preview) {
-            await preview.page.getByRole('button', { name: preview.locale.t('phone.title') }).click();
+            await preview.page
+                .getByRole('button', { name: preview.locale.t('phone.title') })
+                .click();
             await preview.page.getByRole('textbox').fill('020 7946 0000');
             await preview.press('common.back');
         },
         expectedKey: 'phone.discardTitle',
     },
-    'settings-language': { path: '/settings/language', scenario: 'no-counts', expectedKey: 'settings.language' },
-    'settings-appearance': { path: '/settings/appearance', scenario: 'no-counts', expectedKey: 'appearance.dark' },
-    'settings-backup': { path: '/settings/backup', scenario: 'no-counts', expectedKey: 'backup.save' },
+    'settings-language': {
+        path: '/settings/language',
+        scenario: 'no-counts',
+        expectedKey: 'settings.language',
+    },
+    'settings-appearance': {
+        path: '/settings/appearance',
+        scenario: 'no-counts',
+        expectedKey: 'appearance.dark',
+    },
+    'settings-backup': {
+        path: '/settings/backup',
+        scenario: 'no-counts',
+        expectedKey: 'backup.save',
+    },
     'settings-restore-preview': {
         path: '/settings/backup',
         scenario: 'no-counts',
@@ -173,11 +281,28 @@ export const STATES = {
         act: (preview) => preview.pickFile('{}'),
         expectedKey: 'backup.errors.wrongFile',
     },
-    'settings-delete-all': { path: '/settings/delete', scenario: 'no-counts', expectedKey: 'deleteAll.heading' },
-    'settings-about': { path: '/settings/about', scenario: 'no-counts', expectedKey: 'safety.twins' },
+    'settings-delete-all': {
+        path: '/settings/delete',
+        scenario: 'no-counts',
+        expectedKey: 'deleteAll.heading',
+    },
+    'settings-about': {
+        path: '/settings/about',
+        scenario: 'no-counts',
+        expectedKey: 'safety.twins',
+    },
     'database-error': { scenario: 'newer-database', expectedKey: 'errors.newerVersion' },
-    crash: { scenario: 'no-counts', fault: 'crash', act: (preview) => preview.tapBump(1), expectedKey: 'errors.crashTitle' },
-    'not-found': { path: '/no-such-page', scenario: 'no-counts', expectedKey: 'errors.notFoundTitle' },
+    crash: {
+        scenario: 'no-counts',
+        fault: 'crash',
+        act: (preview) => preview.tapBump(1),
+        expectedKey: 'errors.crashTitle',
+    },
+    'not-found': {
+        path: '/no-such-page',
+        scenario: 'no-counts',
+        expectedKey: 'errors.notFoundTitle',
+    },
 };
 
 export async function openState(preview, name) {
