@@ -3,7 +3,13 @@ import { openDatabaseSync } from 'expo-sqlite';
 
 import type { Database } from '@/db/database';
 
-/** expo-sqlite caches connections by file name, so a retry reuses the open one. */
+let database: Database | undefined;
+
+/**
+ * Opens the file once. A second `openDatabaseSync` returns a new JS object for the same native
+ * connection, and Android releases that connection when either object is garbage-collected.
+ */
 export function openDatabase(): Database {
-    return drizzle(openDatabaseSync('little-ten.db'));
+    database ??= drizzle(openDatabaseSync('little-ten.db'));
+    return database;
 }
