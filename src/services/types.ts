@@ -52,6 +52,7 @@ export interface Files {
     share(fileName: string, type: ExportType): Promise<void>;
     /** Removes the file, if it exists, and any partial print output. */
     remove(fileName: string): void;
+    /** Removes every written file, and the app's copy of a picked file. */
     removeAll(): void;
     /** Resolves to null if the user cancels. */
     pick(): Promise<PickedFile | null>;
