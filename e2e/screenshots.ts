@@ -1,10 +1,15 @@
+import fs from 'node:fs/promises';
+
 import { test } from '@playwright/test';
 
 import { createPreview } from './support/preview';
+import { printReport } from './support/report';
 import { openState, STATES } from './support/states';
 
 // Example: APP_LANGUAGE=de SIZE=320x568 FONT_SCALE=2 npm run screenshots
-const { APP_LANGUAGE = 'en', SIZE = '390x844', FONT_SCALE = '1' } = process.env;
+const APP_LANGUAGE = process.env.APP_LANGUAGE ?? 'en';
+const SIZE = process.env.SIZE ?? '390x844';
+const FONT_SCALE = process.env.FONT_SCALE ?? '1';
 const [width, height] = SIZE.split('x').map(Number);
 const ANIMATION_DURATION_MS = 500;
 
@@ -23,4 +28,17 @@ for (const colorScheme of ['light', 'dark']) {
             await page.screenshot({ path: `${outputDirectory}/${name}.png` });
         });
     }
+}
+
+for (const scenario of ['three-counts', 'pregnancy', 'long-notes']) {
+    test(`report ${scenario}`, async ({ page }) => {
+        const preview = await createPreview(page, { language: APP_LANGUAGE });
+        const pdf = await printReport(
+            preview,
+            scenario,
+            scenario === 'long-notes' ? 'export.range.all' : undefined,
+        );
+        await fs.mkdir('screenshots/reports', { recursive: true });
+        await fs.writeFile(`screenshots/reports/${APP_LANGUAGE}-${scenario}.pdf`, pdf);
+    });
 }

@@ -16,7 +16,7 @@ const THEME_ITEMS = [
     { key: 'accent', attribute: 'colorAccent', colorName: 'app_accent' },
 ] as const;
 
-function assignColors(resources: AndroidConfig.Resources.ResourceXML, colors: ThemeColors) {
+function assignColors(resources: AndroidConfig.Resources.ResourceXML, colors: ThemeColors): void {
     for (const { key, colorName } of THEME_ITEMS) {
         AndroidConfig.Colors.assignColorValue(resources, { name: colorName, value: colors[key] });
     }

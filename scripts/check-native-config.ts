@@ -90,7 +90,9 @@ function generateNativeProjects(directory: string): void {
 }
 
 /** The permissions left after Gradle merges the manifests of the app and its npm libraries. */
-async function getMergedPermissions(appManifest: AndroidConfig.Manifest.AndroidManifest) {
+async function getMergedPermissions(
+    appManifest: AndroidConfig.Manifest.AndroidManifest,
+): Promise<string[]> {
     const libraryManifests = await Promise.all(
         findLibraryFiles('src/main/AndroidManifest.xml').map(
             AndroidConfig.Manifest.readAndroidManifestAsync,
@@ -111,7 +113,7 @@ async function getAndroidChecks(directory: string): Promise<Check[]> {
         path.join(mainDirectory, 'AndroidManifest.xml'),
     );
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-    const readRules = (fileName: string) =>
+    const readRules = (fileName: string): Promise<XML.XMLObject> =>
         XML.readXMLAsync({
             path: path.join(mainDirectory, 'res/xml', fileName),
             fallback: '<missing/>',

@@ -47,7 +47,10 @@ export function createSampleHistory(
     { countsPerDay = 3, tzOffsetMin = 0 } = {},
 ): EndedCountWithKicks[] {
     return Array.from({ length: total }, (_, index) => {
-        const ageMs = HOUR_MS + (index * DAY_MS) / countsPerDay + getNoise(index) * 50 * MINUTE_MS;
+        const ageDays = Math.floor(index / countsPerDay);
+        const indexInDay = index - Math.ceil(ageDays * countsPerDay);
+        const ageMs =
+            ageDays * DAY_MS + (1 + indexInDay * 4) * HOUR_MS + getNoise(index) * 50 * MINUTE_MS;
         return createSampleCount({
             startedAt: Math.round(nowMs - ageMs),
             durationSec: Math.round(60 * (13 + getNoise(index + 0.5) * 24)),

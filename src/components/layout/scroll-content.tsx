@@ -11,6 +11,8 @@ interface ScrollContentProps extends ScrollViewProps {
 export function ScrollContent({ hero, children, ...props }: ScrollContentProps): ReactElement {
     return (
         <ScrollView
+            // A hardware keyboard can then scroll a page that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.container}
             {...props}

@@ -18,7 +18,7 @@ export function Dialog({ confirm, decline, ...props }: DialogProps): ReactElemen
     const { t } = useLocale();
     const cancel = { label: t('common.cancel'), onPress: props.onDismiss };
     return (
-        <Overlay dimColor="scrim">
+        <Overlay isModal>
             <Sheet actions={<ButtonPair start={decline ?? cancel} end={confirm} />} {...props} />
         </Overlay>
     );

@@ -2,25 +2,25 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import type { ColorName } from '@/theme/themes';
+type OverlayProps = PropsWithChildren<{
+    /** Dims and blocks what is behind. Otherwise touches pass beside the sheet. */
+    isModal?: boolean;
+}>;
 
-/** Fills its parent and holds a sheet at the bottom. Without `dimColor`, touches pass beside it. */
-export function Overlay({
-    dimColor,
-    children,
-}: PropsWithChildren<{ dimColor?: ColorName }>): ReactElement {
+/** Fills its parent and holds a sheet at the bottom. */
+export function Overlay({ isModal = false, children }: OverlayProps): ReactElement {
     return (
-        <View pointerEvents={dimColor ? 'auto' : 'box-none'} style={styles.overlay(dimColor)}>
+        <View pointerEvents={isModal ? 'auto' : 'box-none'} style={styles.overlay(isModal)}>
             {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create((theme) => ({
-    overlay: (dimColor: ColorName | undefined) => ({
+    overlay: (isModal: boolean) => ({
         position: 'absolute',
         inset: 0,
         justifyContent: 'flex-end',
-        backgroundColor: dimColor ? theme.colors[dimColor] : 'transparent',
+        backgroundColor: isModal ? theme.colors.scrim : 'transparent',
     }),
 }));

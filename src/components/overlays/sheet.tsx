@@ -48,7 +48,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
         backgroundColor: theme.colors.background,
     },
     content: {
-        gap: theme.space(2),
+        gap: theme.space(2.5),
         paddingTop: theme.space(6),
         paddingBottom: theme.space(3),
         paddingHorizontal: theme.space(6),

@@ -10,6 +10,7 @@ import { Controls } from './components/controls';
 import { CountHeader } from './components/count-header';
 import { CountSaveBanner, CountSheets } from './components/count-sheets';
 import { KeepAwake } from './components/keep-awake';
+import { ResultDimmer } from './components/result-dimmer';
 import { TapTarget } from './components/tap-target';
 import { useKickAnimation } from './hooks/use-kick-animation';
 
@@ -26,7 +27,10 @@ export function CountScreen(): ReactElement {
                     <CountHeader />
                     <AutoStopNotice />
                     <CountSaveBanner />
-                    <AnimatedBump animation={animation} />
+                    <View aria-hidden pointerEvents="none" style={styles.illustration}>
+                        <AnimatedBump animation={animation} />
+                        <ResultDimmer />
+                    </View>
                 </View>
                 <CountSheets />
             </View>
@@ -53,8 +57,14 @@ const styles = StyleSheet.create((theme, runtime) => ({
         flex: 1,
         gap: theme.space(2),
         paddingTop: runtime.insets.top + theme.space(4),
-        paddingBottom: theme.space(1),
         paddingHorizontal: theme.space(4),
+    },
+    illustration: {
+        flex: 1,
+        minHeight: theme.size.button,
+        marginHorizontal: theme.space(-4),
+        marginBottom: theme.space(2),
+        overflow: 'hidden',
     },
     footer: {
         gap: theme.space(2),

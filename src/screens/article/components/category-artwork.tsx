@@ -32,14 +32,13 @@ const BASICS = (
 /** The womb, with a placenta on its front wall. */
 const PLACENTA = (
     <G>
-        <Circle r={58} fill={FILL_COLOR} />
-        <Path d="M33-47.7A58 58 0 0 1 33 47.7C22 30 22-30 33-47.7z" fill={SHADE_COLOR} />
-        <G fill="none" stroke={SHADE_COLOR} strokeWidth={2.5} strokeLinecap="round">
-            <Path d="M26 0C12 2 22 30 2 38s-26-2-34 4" opacity={0.6} />
-            <Path d="M63-30A70 70 0 0 1 63 30" opacity={0.5} />
-            <Path d="M77-26A81 81 0 0 1 77 26" opacity={0.25} />
+        <Circle r={66} fill={FILL_COLOR} opacity={0.35} />
+        <Circle r={55} fill={FILL_COLOR} />
+        <G fill="none" stroke={SHADE_COLOR} strokeLinecap="round">
+            <Path d="M42.5-27.5A50.5 50.5 0 0 1 42.5 27.5" strokeWidth={17} />
+            <Path d="M44 4C24 0 30 30 12 32c-12 1-14-13-4-13s6 20-14 20" strokeWidth={3} />
         </G>
-        <Footprint transform="translate(-16 -4) rotate(26)" />
+        <Footprint transform="translate(-16 -6) rotate(22)" />
     </G>
 );
 

@@ -56,12 +56,12 @@ export function SummaryCard({ detail }: { detail: CountDetail }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-    timeline: { height: DOT_SIZE, marginHorizontal: DOT_SIZE / 2, justifyContent: 'center' },
-    line: { height: 2, backgroundColor: theme.colors.onAccentFaint },
+    // The dots are positioned by their start edge, so the last needs room after the track.
+    timeline: { height: DOT_SIZE, marginEnd: DOT_SIZE, justifyContent: 'center' },
+    line: { height: 2, marginStart: DOT_SIZE / 2, backgroundColor: theme.colors.onAccentFaint },
     dot: (positionPercent: number) => ({
         position: 'absolute',
         start: `${positionPercent}%`,
-        marginStart: -DOT_SIZE / 2,
         width: DOT_SIZE,
         height: DOT_SIZE,
         borderWidth: 2,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import { BumpBody, BumpFootprint, BumpRipples } from '@/components/illustrations/bump';
@@ -42,7 +42,7 @@ export function AnimatedBump({ animation }: { animation: KickAnimation }): React
     }));
 
     return (
-        <View aria-hidden pointerEvents="none" style={styles.container}>
+        <>
             <Animated.View style={[StyleSheet.absoluteFill, bodyStyle]}>
                 <BumpBody />
             </Animated.View>
@@ -52,10 +52,6 @@ export function AnimatedBump({ animation }: { animation: KickAnimation }): React
             <Animated.View style={[StyleSheet.absoluteFill, footprintStyle]}>
                 <BumpFootprint />
             </Animated.View>
-        </View>
+        </>
     );
 }
-
-const styles = StyleSheet.create({
-    container: { flex: 1, minHeight: 56, marginHorizontal: -16, overflow: 'hidden' },
-});

@@ -21,7 +21,7 @@ function ResultCard({ count }: { count: EndedCount }): ReactElement {
     const { data: detail } = useCountDetail(count.id);
 
     return (
-        <Overlay dimColor="tapScrim">
+        <Overlay>
             <Sheet title={formatResultSummary(locale, count)} onDismiss={dismissResult}>
                 <SaveBanner />
                 <ResultDetails count={count} usualRange={detail?.usualRange ?? null} />

@@ -35,7 +35,7 @@ export function ExportPreview({ overview }: { overview: RangeOverview }): ReactE
                     <Text>{t('export.emptyHint')}</Text>
                 )}
             </Card>
-            <Section title={t('export.contents')} footnote={t('safety.doNotWaitForVisit')}>
+            <Section title={t('export.contents')}>
                 <Group>
                     <GroupRow icon="chart" title={t('export.chartAndTable')} />
                     <GroupRow
