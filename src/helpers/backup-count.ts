@@ -15,6 +15,11 @@ const MAX_INSTANT_MS = Date.UTC(9999, 0, 1);
 
 export const instantSchema = z.number().int().min(0).max(MAX_INSTANT_MS);
 const idSchema = z.string().uuid();
+/** The length is in code points, as in the database's check, so every stored note is accepted. */
+const noteSchema = z
+    .string()
+    .refine((text) => text.length <= 2 * MAX_NOTE_LENGTH && [...text].length <= MAX_NOTE_LENGTH)
+    .transform(normalizeNote);
 
 function hasConsistentKicks({ kicks, kickCount, status }: EndedCountWithKicks): boolean {
     return (
@@ -45,7 +50,7 @@ export const backupCountSchema = z
         endedAt: instantSchema,
         durationSec: z.number().int(),
         kickCount: z.number().int().min(1).max(TARGET_KICK_COUNT),
-        note: z.string().max(MAX_NOTE_LENGTH).transform(normalizeNote).nullable(),
+        note: noteSchema.nullable(),
         strength: z.enum(STRENGTHS).nullable(),
         kicks: z.array(z.object({ id: idSchema, seq: z.number(), atMs: z.number().int() })),
     })

@@ -40,8 +40,16 @@ export function toDisplayMinutes(durationSec: number): number {
     return Math.max(1, Math.round(durationSec / 60));
 }
 
-/** A blank note is `null`. NUL is removed because SQLite ends text at it. */
+// A pair, or else one surrogate. Babel compiles the shorter `u` flag form incorrectly.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+/**
+ * A blank note is `null`. NUL is removed because SQLite ends text at it, and an unpaired
+ * surrogate becomes U+FFFD because UTF-8 cannot encode it.
+ */
 export function normalizeNote(text: string): string | null {
-    const note = text.replaceAll('\0', '');
+    const note = text
+        .replaceAll('\0', '')
+        .replace(SURROGATES, (match) => (match.length === 2 ? match : '\ufffd'));
     return note.trim() === '' ? null : note;
 }

@@ -5,9 +5,10 @@ const MAX_DIGIT_COUNT = 18;
 /** Code points of zero in Arabic, Urdu, Hindi, Bengali and full-width digits. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0xff10];
 const INVISIBLE_MARKS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
-const SEPARATORS = /[\s.\uff0e()[\]\uff08\uff09\uff3b\uff3d\-\u2010-\u2015\u2212\u30fc\uff0d]/g;
+const SEPARATORS = /[\s.\uff0e\-\u2010-\u2015\u2212\u30fc\uff0d]/g;
+const BRACKETS = /[()[\]\uff08\uff09\uff3b\uff3d]/g;
 /** The "(0)" in "+44 (0)20 …" is not dialed. Italy (+39) does dial its leading zero. */
-const OPTIONAL_TRUNK_PREFIX = /^(\s*(?:\+|00)(?!39)\d{1,3}[\s.-]*)\(0\)/;
+const OPTIONAL_TRUNK_PREFIX = /^(\(?(?:\+|00)(?!39)\d{1,3}\)?)[(\uff08]0[)\uff09]/;
 
 export type PhoneNumberResult =
     | { phoneNumber: string }
@@ -25,8 +26,9 @@ function toAsciiCharacter(character: string): string {
 export function parsePhoneNumber(text: string): PhoneNumberResult {
     const phoneNumber = Array.from(text.replace(INVISIBLE_MARKS, ''), toAsciiCharacter)
         .join('')
+        .replace(SEPARATORS, '')
         .replace(OPTIONAL_TRUNK_PREFIX, '$1')
-        .replace(SEPARATORS, '');
+        .replace(BRACKETS, '');
 
     const character = /[^\d+]/u.exec(phoneNumber)?.[0];
     if (character) return { error: 'invalidCharacter', character };
