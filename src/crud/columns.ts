@@ -24,8 +24,12 @@ export const endedCountColumns = {
 
 export const kickColumns = { id: kicks.id, seq: kicks.seq, atMs: kicks.atMs };
 
-/** The SQL form of `getLocalDay`. Literal constants keep the division an integer division. */
-export const localDay = sql<EpochDay>`(${counts.startedAt} + ${counts.tzOffsetMin} * ${sql.raw(String(MINUTE_MS))}) / ${sql.raw(String(DAY_MS))}`;
+// Literal constants keep the division an integer division.
+const minuteMs = sql.raw(String(MINUTE_MS));
+const dayMs = sql.raw(String(DAY_MS));
+
+/** The SQL form of `getLocalDay`. SQLite truncates toward zero, so the dividend is kept positive. */
+export const localDay = sql<EpochDay>`((${counts.startedAt} + ${counts.tzOffsetMin} * ${minuteMs} + ${dayMs}) / ${dayMs} - 1)`;
 
 /** The bound on `startedAt` lets SQLite use an index before it computes local days. */
 export function isEndedInPeriod({ firstDay, lastDay }: Period): SQL | undefined {
