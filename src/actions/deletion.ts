@@ -3,6 +3,7 @@ import type { App } from '@/stores/app';
 
 export function deleteEndedCount(app: App, id: string): void {
     deleteCount(app.getDatabase(), id);
+    app.observationsStore.getState().discard(id);
     const { result, dismissResult } = app.countStore.getState();
     if (result?.id === id) dismissResult();
     app.refreshHistory();

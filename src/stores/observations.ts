@@ -8,6 +8,8 @@ export interface ObservationsState {
     unsaved: Record<string, Observations>;
     save: (countId: string, observations: Observations) => void;
     retrySave: () => void;
+    /** Drops the unsaved entry of a deleted count. */
+    discard: (countId: string) => void;
     reset: () => void;
 }
 
@@ -34,6 +36,10 @@ export function createObservationsStore(
         save: (countId, observations) =>
             set({ unsaved: saveEntries({ ...get().unsaved, [countId]: observations }) }),
         retrySave: () => set({ unsaved: saveEntries(get().unsaved) }),
+        discard(countId) {
+            const { [countId]: _discarded, ...unsaved } = get().unsaved;
+            set({ unsaved });
+        },
         reset: () => set({ unsaved: {} }),
     }));
 }
