@@ -7,28 +7,23 @@ import { createPreview } from './support/preview';
 import { openState, STATES } from './support/states';
 
 const LARGE_TEXT_LANGUAGES = ['en', 'de', 'ar', 'hi', 'ja'];
-const RELAYOUT_DELAY_MS = 60;
 
 test.use({ viewport: { width: 320, height: 568 } });
 test.describe.configure({ timeout: 10 * 60_000 });
 
-async function findFaultsInAllStates(page, language, fontScale) {
+async function expectEveryStateToFit(page, language, fontScale) {
     const preview = await createPreview(page, { language, fontScale });
-    const faults = [];
+    const findFaults = () => page.evaluate(findLayoutFaults, { allowsWordBreaks: fontScale > 1 });
     for (const name of Object.keys(STATES)) {
         await openState(preview, name);
-        await page.waitForTimeout(RELAYOUT_DELAY_MS);
-        const stateFaults = await page.evaluate(findLayoutFaults, {
-            allowsWordBreaks: fontScale > 1,
-        });
-        faults.push(...stateFaults.map((fault) => `${name}: ${fault}`));
+        // Polls, because a list settles only after it has measured its rows.
+        await expect.configure({ soft: true }).poll(findFaults, { message: name }).toEqual([]);
     }
-    return faults;
 }
 
 for (const language of LANGUAGE_CODES) {
     test(`every screen fits 320 wide in ${language}`, async ({ page }) => {
-        expect(await findFaultsInAllStates(page, language, 1)).toEqual([]);
+        await expectEveryStateToFit(page, language, 1);
     });
 
     test(`the bump covers at least 60% of 320×568 in ${language}`, async ({ page }) => {
@@ -40,7 +35,7 @@ for (const language of LANGUAGE_CODES) {
 
 for (const language of LARGE_TEXT_LANGUAGES) {
     test(`every screen fits 320 wide at 200% text in ${language}`, async ({ page }) => {
-        expect(await findFaultsInAllStates(page, language, 2)).toEqual([]);
+        await expectEveryStateToFit(page, language, 2);
     });
 }
 

@@ -1,6 +1,6 @@
 import type { Database } from '@/db/database';
 import { LANGUAGES } from '@/locale/languages';
-import { clock } from '@/services/device/clock';
+import { createClock } from '@/services/device/clock';
 import type { AppServices } from '@/services/types';
 
 import { throwIfFaulty } from '../faults';
@@ -16,7 +16,7 @@ export function createPreviewServices(database: Database, fontScale: number): Ap
             setString: (key, value) => localStorage.setItem(key, value),
             clear: () => localStorage.clear(),
         },
-        clock,
+        clock: createClock(),
         createId: () => crypto.randomUUID(),
         playHaptic: () => undefined,
         // An exception in an effect is the shortest way to the error boundary.

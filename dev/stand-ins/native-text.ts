@@ -12,6 +12,8 @@ function adjustText(element: HTMLElement, fontScale: number): void {
     if (element.tagName !== 'INPUT' && element.tagName !== 'TEXTAREA') {
         element.style.textAlign = LOGICAL_ALIGNMENTS[textAlign] ?? textAlign;
     }
+    // A phone's headings have one level.
+    if (element.role === 'heading') element.ariaLevel = '1';
     element.style.fontSize = `${size * scale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
 }

@@ -49,9 +49,11 @@ export function renderStylesheet(paperSize: PaperSize, { glyphHeight }: Language
         }
         dd {
             font-weight: 700;
+            white-space: nowrap;
         }
         dd.muted {
             font-weight: 400;
+            white-space: normal;
         }
         .block {
             margin-top: 11pt;

@@ -15,7 +15,7 @@ const COLUMNS = [
 ] as const;
 
 /** About a third of a page, which bounds the gap that a table leaves when it moves to the next. */
-const MAX_TABLE_LINE_COUNT = 14;
+const MAX_TABLE_LINE_COUNTS = { default: 14, tall: 9 };
 /** Low enough to hold for scripts with wide characters. */
 const NOTE_CHARACTERS_PER_LINE = 70;
 
@@ -27,14 +27,14 @@ function estimateLineCount({ note }: EndedCount): number {
     );
 }
 
-function groupIntoTables(counts: EndedCount[]): EndedCount[][] {
+function groupIntoTables(counts: EndedCount[], maxLineCount: number): EndedCount[][] {
     const tables: EndedCount[][] = [];
     let remainingLineCount = 0;
     for (const count of counts) {
         const lineCount = estimateLineCount(count);
         if (lineCount > remainingLineCount) {
             tables.push([]);
-            remainingLineCount = MAX_TABLE_LINE_COUNT;
+            remainingLineCount = maxLineCount;
         }
         tables.at(-1)?.push(count);
         remainingLineCount -= lineCount;
@@ -70,7 +70,7 @@ export function renderTables(counts: EndedCount[], locale: Locale): Markup[] {
         ({ name, widthPercent }) =>
             html`<th style="width: ${widthPercent}%">${locale.t(`report.columns.${name}`)}</th>`,
     );
-    return groupIntoTables(counts).map(
+    return groupIntoTables(counts, MAX_TABLE_LINE_COUNTS[locale.glyphHeight]).map(
         (tableCounts) =>
             html`<section class="block">
                 <table>

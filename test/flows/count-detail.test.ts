@@ -92,7 +92,7 @@ describe('Delete', () => {
         await press('Delete count');
         await press('Delete');
         expect(getHistoryRows()).toEqual(['Sat, Jan 9, 8:00 AM, 10 kicks, Completed, 15 min']);
-        expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+        expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
             text: 'Sat, Jan 9. Shortest: 15 min',
         });
     });

@@ -17,7 +17,7 @@ import { createTestDevice } from '@test/support/device';
 const HOUR_MS = 3_600_000;
 
 const openHistory = (counts) => launchOnNewDevice({ counts, url: '/history' });
-const getChart = () => screen.getByRole('slider', { name: 'Chart of your counts, day by day' });
+const getChart = () => screen.getByRole('adjustable', { name: 'Chart of your counts, day by day' });
 
 function stepChart(actionName, stepCount = 1) {
     for (let step = 0; step < stepCount; step++) {

@@ -27,6 +27,7 @@ const styles = StyleSheet.create((theme) => ({
         height: theme.size.target,
         alignItems: 'center',
         justifyContent: 'center',
+        // Also gives a plain button a background on Android, without which a touch passes through.
         borderRadius: theme.radius.pill,
         variants: {
             variant: {

@@ -58,7 +58,8 @@ export function CountChart({ data }: { data: ChartData }): ReactElement {
             <View style={styles.plotRow}>
                 <View
                     accessible
-                    role="slider"
+                    // iOS has a trait for this legacy role, and none for role="slider".
+                    accessibilityRole="adjustable"
                     aria-label={locale.t('chart.label')}
                     aria-valuetext={[dayLabel, ...figures].join('. ')}
                     accessibilityLanguage={locale.language}

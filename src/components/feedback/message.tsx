@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
 
 import { Icon } from '../icons/icon';
@@ -15,11 +16,12 @@ interface MessageProps extends PropsWithChildren {
 /** An inline outcome, announced when it appears. `children` is an optional action. */
 export function Message({ text, type = 'error', children }: MessageProps): ReactElement {
     const color = type === 'error' ? 'danger' : 'text';
+    const isLargeText = useIsLargeText();
     useAnnouncement(text);
 
     return (
         <Row gap={2} style={styles.message(children !== undefined)} pointerEvents="box-none">
-            <Row gap={2} style={styles.content} pointerEvents="none">
+            <Row gap={2} style={styles.content(isLargeText)} pointerEvents="none">
                 <Icon name={type === 'error' ? 'alert' : 'info'} color={color} />
                 <Text variant="secondary" weight="semibold" color={color} style={styles.text}>
                     {text}
@@ -42,6 +44,10 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.field,
         backgroundColor: theme.colors.surface,
     }),
-    content: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+    content: (isLargeText: boolean) => ({
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: isLargeText ? '100%' : '55%',
+    }),
     text: { flex: 1 },
 }));

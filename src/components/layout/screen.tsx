@@ -13,10 +13,13 @@ interface ScreenProps extends PropsWithChildren {
 
 export function Screen({ children, footer, dialog, omitInset }: ScreenProps): ReactElement {
     return (
-        <View style={styles.screen(omitInset !== 'bottom')}>
+        <View style={[styles.screen, omitInset !== 'bottom' && styles.bottomInset]}>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <View style={styles.fill}>
-                    <View aria-hidden={Boolean(dialog)} style={styles.content(omitInset !== 'top')}>
+                    <View
+                        aria-hidden={Boolean(dialog)}
+                        style={[styles.fill, omitInset !== 'top' && styles.topInset]}
+                    >
                         {children}
                     </View>
                     {dialog}
@@ -28,16 +31,11 @@ export function Screen({ children, footer, dialog, omitInset }: ScreenProps): Re
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-    screen: (hasBottomInset: boolean) => ({
-        flex: 1,
-        paddingBottom: hasBottomInset ? Math.max(runtime.insets.bottom, theme.space(2)) : 0,
-        backgroundColor: theme.colors.background,
-    }),
+    screen: { flex: 1, backgroundColor: theme.colors.background },
     fill: { flex: 1 },
-    content: (hasTopInset: boolean) => ({
-        flex: 1,
-        paddingTop: hasTopInset ? runtime.insets.top : 0,
-    }),
+    // Not style functions: those miss an inset change that precedes their first call.
+    topInset: { paddingTop: runtime.insets.top },
+    bottomInset: { paddingBottom: Math.max(runtime.insets.bottom, theme.space(2)) },
     footer: {
         gap: theme.space(2),
         paddingVertical: theme.space(2),

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useLocale } from '@/hooks/use-locale';
 
 import type { ButtonProps } from '../buttons/button';
 import { ButtonPair } from '../buttons/button-pair';
-import { Overlay } from './overlay';
 import { Sheet, type SheetProps } from './sheet';
 
 interface DialogProps extends Omit<SheetProps, 'actions'> {
@@ -18,8 +19,17 @@ export function Dialog({ confirm, decline, ...props }: DialogProps): ReactElemen
     const { t } = useLocale();
     const cancel = { label: t('common.cancel'), onPress: props.onDismiss };
     return (
-        <Overlay isModal>
+        <View style={styles.scrim}>
             <Sheet actions={<ButtonPair start={decline ?? cancel} end={confirm} />} {...props} />
-        </Overlay>
+        </View>
     );
 }
+
+const styles = StyleSheet.create((theme) => ({
+    scrim: {
+        position: 'absolute',
+        inset: 0,
+        justifyContent: 'flex-end',
+        backgroundColor: theme.colors.scrim,
+    },
+}));

@@ -36,6 +36,7 @@ export function Text({
     return (
         <NativeText
             accessibilityLanguage={textLanguage}
+            lineBreakStrategyIOS="hangul-word"
             maxFontSizeMultiplier={TYPE_STYLES[variant].maxFontScale}
             style={[styles.font(variant, weight, textLanguage, color), styles.text, style]}
             {...props}

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useServices } from '@/hooks/use-app';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { formatPhoneNumber } from '@/locale/phrases';
 
@@ -12,14 +15,22 @@ import { Text } from '../primitives/text';
 export function CallButton({ phoneNumber }: { phoneNumber: string }): ReactElement {
     const locale = useLocale();
     const { dialNumber } = useServices();
+    const isLargeText = useIsLargeText();
     const [hasFailed, setHasFailed] = useState(false);
 
     return (
         <>
             {hasFailed && (
                 <>
-                    <Message text={locale.t('safety.urgent.callFailed')} />
-                    <Text variant="heading" align="center" selectable>
+                    <ScrollView style={styles.failure}>
+                        <Message text={locale.t('safety.urgent.callFailed')} />
+                    </ScrollView>
+                    <Text
+                        variant={isLargeText ? 'secondary' : 'heading'}
+                        weight="heavy"
+                        align="center"
+                        selectable
+                    >
                         {formatPhoneNumber(locale, phoneNumber)}
                     </Text>
                 </>
@@ -32,3 +43,8 @@ export function CallButton({ phoneNumber }: { phoneNumber: string }): ReactEleme
         </>
     );
 }
+
+const styles = StyleSheet.create((_theme, runtime) => ({
+    // With large text the message would otherwise push the guidance off a small screen.
+    failure: { maxHeight: runtime.screen.height * 0.28 },
+}));

@@ -9,8 +9,8 @@ import { AutoStopNotice } from './components/auto-stop-notice';
 import { Controls } from './components/controls';
 import { CountHeader } from './components/count-header';
 import { CountSaveBanner, CountSheets } from './components/count-sheets';
+import { IllustrationFrame } from './components/illustration-frame';
 import { KeepAwake } from './components/keep-awake';
-import { ResultDimmer } from './components/result-dimmer';
 import { TapTarget } from './components/tap-target';
 import { useKickAnimation } from './hooks/use-kick-animation';
 
@@ -27,10 +27,9 @@ export function CountScreen(): ReactElement {
                     <CountHeader />
                     <AutoStopNotice />
                     <CountSaveBanner />
-                    <View aria-hidden pointerEvents="none" style={styles.illustration}>
+                    <IllustrationFrame>
                         <AnimatedBump animation={animation} />
-                        <ResultDimmer />
-                    </View>
+                    </IllustrationFrame>
                 </View>
                 <CountSheets />
             </View>
@@ -58,13 +57,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
         gap: theme.space(2),
         paddingTop: runtime.insets.top + theme.space(4),
         paddingHorizontal: theme.space(4),
-    },
-    illustration: {
-        flex: 1,
-        minHeight: theme.size.button,
-        marginHorizontal: theme.space(-4),
-        marginBottom: theme.space(2),
-        overflow: 'hidden',
     },
     footer: {
         gap: theme.space(2),

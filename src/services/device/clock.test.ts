@@ -1,10 +1,21 @@
 import { runInThisContext } from 'node:vm';
 
-import { clock } from './clock';
+import { getCalendars } from 'expo-localization';
+
+import { createClock } from './clock';
+
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
 // Jest gives tests a copy of process.env. Node applies TZ only when it is set on the original.
 const nodeEnv = runInThisContext('process.env');
 const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+let clock;
+
+beforeEach(() => {
+    getCalendars.mockReturnValue([{ timeZone: 'Europe/London' }]);
+    clock = createClock();
+});
 
 afterEach(() => {
     nodeEnv.TZ = originalTimeZone;
@@ -26,4 +37,23 @@ test.each([
     nodeEnv.TZ = timeZone;
 
     expect(clock.getTzOffsetMin(Date.parse(instant))).toBe(expected);
+});
+
+test.each([
+    ['America/Los_Angeles', -480],
+    ['Asia/Kathmandu', 345],
+    ['Pacific/Kiritimati', 840],
+    ['Pacific/Pago_Pago', -660],
+])('after travel to %s the offset is %i, though Date keeps the old zone', (timeZone, expected) => {
+    nodeEnv.TZ = 'Europe/London';
+    getCalendars.mockReturnValue([{ timeZone }]);
+
+    expect(clock.getTzOffsetMin(Date.parse('2027-01-11T20:42:10Z'))).toBe(expected);
+});
+
+test('after travel to a zone that Intl lacks, the offset is that of Date', () => {
+    nodeEnv.TZ = 'Europe/Berlin';
+    getCalendars.mockReturnValue([{ timeZone: 'Unknown/Zone' }]);
+
+    expect(clock.getTzOffsetMin(Date.parse('2027-01-11T20:42:10Z'))).toBe(60);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '../types';
-import { clock } from './clock';
+import { createClock } from './clock';
 import { openDatabase } from './database';
 import { createDatePicker } from './date-picker';
 import { dialNumber } from './dialer';
@@ -16,7 +16,7 @@ export function createDeviceServices(): AppServices {
     return {
         openDatabase,
         storage: createStorage(),
-        clock,
+        clock: createClock(),
         createId: randomUUID,
         playHaptic,
         keepAwake,

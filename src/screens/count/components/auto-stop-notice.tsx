@@ -19,9 +19,9 @@ function NoticeCard({ kickCount }: { kickCount: number }): ReactElement {
     return (
         <View pointerEvents="box-none" style={styles.card}>
             <OverflowScroll>
-                <Text variant="secondary" style={styles.text}>
-                    {text}
-                </Text>
+                <View pointerEvents="none" style={styles.text}>
+                    <Text variant="secondary">{text}</Text>
+                </View>
             </OverflowScroll>
             <View style={styles.closeButton}>
                 <IconButton

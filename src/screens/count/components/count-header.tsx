@@ -24,7 +24,7 @@ function IdlePrompt(): ReactElement {
     if (isLargeText) {
         return (
             <OverflowScroll>
-                <Column gap={2} style={styles.inset}>
+                <Column gap={2} pointerEvents="none" style={styles.inset}>
                     <Heading variant="secondary" weight="bold">
                         {t('count.idleTitle')}
                     </Heading>

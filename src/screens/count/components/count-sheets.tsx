@@ -4,7 +4,6 @@ import { ContactGuidance } from '@/components/counts/contact-guidance';
 import { ResultDetails } from '@/components/counts/result-details';
 import { SaveBanner } from '@/components/feedback/save-banner';
 import { Separator } from '@/components/layout/separator';
-import { Overlay } from '@/components/overlays/overlay';
 import { Sheet } from '@/components/overlays/sheet';
 import { Text } from '@/components/primitives/text';
 import type { EndedCount } from '@/helpers/count';
@@ -14,6 +13,8 @@ import { useLocale } from '@/hooks/use-locale';
 import { formatResultSummary } from '@/locale/phrases';
 
 import { useCountPhase } from '../hooks/use-count-phase';
+import { OverflowScroll } from './overflow-scroll';
+import { SheetOverlay } from './sheet-overlay';
 
 function ResultCard({ count }: { count: EndedCount }): ReactElement {
     const locale = useLocale();
@@ -21,14 +22,14 @@ function ResultCard({ count }: { count: EndedCount }): ReactElement {
     const { data: detail } = useCountDetail(count.id);
 
     return (
-        <Overlay>
+        <SheetOverlay>
             <Sheet title={formatResultSummary(locale, count)} onDismiss={dismissResult}>
                 <SaveBanner />
                 <ResultDetails count={count} usualRange={detail?.usualRange ?? null} />
                 <Separator />
                 <ContactGuidance />
             </Sheet>
-        </Overlay>
+        </SheetOverlay>
     );
 }
 
@@ -37,13 +38,13 @@ function StopConfirmation(): ReactElement {
     const { t } = useLocale();
     const cancelStop = useCount((state) => state.cancelStop);
     return (
-        <Overlay>
+        <SheetOverlay>
             <Sheet title={t('count.stopTitle')} onDismiss={cancelStop}>
                 <Text color="textMuted">{t('count.stopBody')}</Text>
                 <Separator />
                 <ContactGuidance />
             </Sheet>
-        </Overlay>
+        </SheetOverlay>
     );
 }
 
@@ -57,5 +58,10 @@ export function CountSheets(): ReactElement | null {
 
 /** The banner in the tap area. An open result card shows its own. */
 export function CountSaveBanner(): ReactElement | null {
-    return useCountPhase() === 'result' ? null : <SaveBanner />;
+    if (useCountPhase() === 'result') return null;
+    return (
+        <OverflowScroll>
+            <SaveBanner />
+        </OverflowScroll>
+    );
 }

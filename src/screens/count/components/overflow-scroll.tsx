@@ -2,20 +2,23 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-/** Text over the tap target. Touches pass through it, unless it does not fit and has to scroll. */
+/** Content over the tap target. It takes no touches itself, unless it has to scroll to fit. */
 export function OverflowScroll({ children }: PropsWithChildren): ReactElement {
     const [availableHeight, setAvailableHeight] = useState(Infinity);
     const [contentHeight, setContentHeight] = useState(0);
     const isOverflowing = contentHeight > availableHeight + 1;
     const content = (
-        <View onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
+        <View
+            pointerEvents="box-none"
+            onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        >
             {children}
         </View>
     );
 
     return (
         <View
-            pointerEvents={isOverflowing ? 'auto' : 'none'}
+            pointerEvents={isOverflowing ? 'auto' : 'box-none'}
             onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
             style={styles.container}
         >

@@ -10,6 +10,8 @@ import { getKickCount } from '@/stores/count';
 
 import { useCountPhase } from '../hooks/use-count-phase';
 
+const UNREACHABLE_DISTANCE = 100_000;
+
 /** A screen reader's double-tap sends no touch-down, and each system delivers it differently. */
 function getActivationProps(onActivate: () => void): ViewProps {
     return Platform.OS === 'android'
@@ -33,8 +35,10 @@ export function TapTarget({ onKick }: { onKick: (kickNumber: number) => void }):
         onKick(kickNumber);
     }
 
-    // A tap gesture or a Pressable would miss a second finger. iOS batches fingers in one event.
-    const gesture = Gesture.Manual()
+    // A pan that never activates reports every finger, which a tap gesture or a Pressable does not.
+    // Unlike a manual gesture on iOS, it also ends when they lift. iOS batches fingers in one event.
+    const gesture = Gesture.Pan()
+        .minDistance(UNREACHABLE_DISTANCE)
         .runOnJS(true)
         .onTouchesDown((event) => event.changedTouches.forEach(recordKick))
         .withTestId('kick');
