@@ -40,12 +40,15 @@ export function renderStylesheet(paperSize: PaperSize, { glyphHeight }: Language
         }
         dl {
             display: flex;
-            gap: 18pt;
-            justify-content: space-between;
+            flex-wrap: wrap;
+            gap: 4pt 18pt;
             margin-top: 6pt;
             padding: 8pt 0;
             border-block: 1.5pt solid #000;
             border-bottom-width: 0.5pt;
+        }
+        dl div {
+            flex: 1;
         }
         dd {
             font-weight: 700;

@@ -44,6 +44,6 @@ export function getFontStyle(
         fontSize,
         fontWeight: FONT_WEIGHTS[weight ?? fontWeight],
         lineHeight: Math.round(fontSize * (isTall ? TALL_LINE_HEIGHT_RATIO : lineHeightRatio)),
-        letterSpacing: font === 'inter' && fontWeight === 'heavy' ? fontSize * -0.02 : 0,
+        letterSpacing: font === 'inter' && fontWeight === 'heavy' ? fontSize * -0.012 : 0,
     };
 }
