@@ -85,6 +85,14 @@ test("a touch on the notice's close button is not a kick", async ({ page }) => {
     await expect(preview.getBump(0)).toBeVisible();
 });
 
+test('a touch on the Stop confirmation reaches the bump', async ({ page }) => {
+    const preview = await openCount(page, 'active-count');
+    await preview.press('count.stop');
+    const { x, y } = await page.getByText(/^The kicks so far/).boundingBox();
+    await preview.tapBump(1, { x: x + 40, y: y + 10 });
+    await expect(preview.getBump(7)).toBeVisible();
+});
+
 for (const [width, height] of [
     [320, 568],
     [390, 844],

@@ -17,7 +17,9 @@ test('a print job that finishes after the timeout is not shared and leaves no fi
     });
 
     const locale = createLocale('en', device.locale);
-    const outcome = shareReport(createApp(device.services), 'week', locale).catch(String);
+    const outcome = shareReport(createApp(device.services), 'week', locale, () => true).catch(
+        String,
+    );
     await jest.advanceTimersByTimeAsync(61_000);
     expect(await outcome).toBe('Error: Timed out: 60000 ms.');
     expect(files.share).not.toHaveBeenCalled();

@@ -9,10 +9,12 @@ export async function shareFile(
     fileName: string,
     type: ExportType,
     writeFile: () => void | Promise<void>,
+    canShare: () => boolean = () => true,
 ): Promise<void> {
     try {
         await writeFile();
-        await files.share(fileName, type);
+        if (canShare()) await files.share(fileName, type);
+        else files.remove(fileName);
     } catch (error) {
         files.remove(fileName);
         throw error;

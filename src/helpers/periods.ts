@@ -2,7 +2,7 @@ import type { ChartData } from './chart-geometry';
 import { clamp } from './clamp';
 import type { EpochDay, Period } from './local-day';
 
-export const CHART_DAY_COUNT = 28;
+const CHART_DAY_COUNT = 28;
 
 /** Time zones differ by up to 26 hours, so after travel a count can be dated two days ahead. */
 const MAX_DAYS_AHEAD = 2;
@@ -11,26 +11,30 @@ export const EXPORT_RANGES = ['week', 'month', 'all'] as const;
 export type ExportRange = (typeof EXPORT_RANGES)[number];
 
 /** The last `dayCount` days up to today, extended to a count dated later after a flight west. */
-export function getRecentPeriod(dayCount: number, today: EpochDay, counted: Period | null): Period {
-    const countedLastDay = counted?.lastDay ?? today;
+export function getRecentPeriod(
+    dayCount: number,
+    today: EpochDay,
+    countedPeriod: Period | null,
+): Period {
+    const countedLastDay = countedPeriod?.lastDay ?? today;
     return {
         firstDay: today - dayCount + 1,
         lastDay: clamp(countedLastDay, today, today + MAX_DAYS_AHEAD),
     };
 }
 
-/** `counted` spans the days of the oldest and newest count, and is null without counts. */
+/** `countedPeriod` spans the days of the oldest and newest count, and is null without counts. */
 export function getExportPeriod(
     range: ExportRange,
     today: EpochDay,
-    counted: Period | null,
+    countedPeriod: Period | null,
 ): Period {
     if (range !== 'all') {
-        return getRecentPeriod(range === 'week' ? 7 : CHART_DAY_COUNT, today, counted);
+        return getRecentPeriod(range === 'week' ? 7 : CHART_DAY_COUNT, today, countedPeriod);
     }
     return {
-        firstDay: Math.min(counted?.firstDay ?? today, today),
-        lastDay: Math.max(counted?.lastDay ?? today, today),
+        firstDay: Math.min(countedPeriod?.firstDay ?? today, today),
+        lastDay: Math.max(countedPeriod?.lastDay ?? today, today),
     };
 }
 

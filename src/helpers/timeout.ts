@@ -1,5 +1,5 @@
 /** Settles as `promise` does, or rejects after `timeoutMs`. */
-export function limitDuration<Result>(
+export function runWithTimeout<Result>(
     promise: Promise<Result>,
     timeoutMs: number,
 ): Promise<Result> {
@@ -7,9 +7,4 @@ export function limitDuration<Result>(
         const timer = setTimeout(() => reject(new Error(`Timed out: ${timeoutMs} ms.`)), timeoutMs);
         promise.then(resolve, reject).finally(() => clearTimeout(timer));
     });
-}
-
-/** Lets a progress indicator be drawn before synchronous work starts. */
-export function waitForNextFrame(): Promise<void> {
-    return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }

@@ -19,7 +19,7 @@ function removeOldExports(files: Files): void {
     }
 }
 
-/** The work that belongs to no screen: the date, auto-stop, retries and old exports. */
+/** The work that belongs to no screen: the date, auto-stop, retries, an old result and old exports. */
 export function useAppLifecycle(): void {
     const app = useApp();
     const startedAt = useCount((state) => state.activeCount?.startedAt ?? null);
@@ -29,7 +29,10 @@ export function useAppLifecycle(): void {
     // Midnight falls on a whole minute in every zone, and auto-stop on a whole minute of the count.
     useClockTick(0, MINUTE_MS, refreshEnvironment);
     useClockTick(startedAt, MINUTE_MS, stopIfExpired);
-    useForeground(() => retrySaves(app));
+    useForeground(() => {
+        retrySaves(app);
+        app.countStore.getState().dismissStaleResult();
+    });
 
     useEffect(() => {
         const timer = setTimeout(removeOldExports, EXPORT_CLEANUP_DELAY_MS, app.services.files);

@@ -1,4 +1,9 @@
-import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+    keepPreviousData,
+    useInfiniteQuery,
+    useQuery,
+    type UseQueryResult,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import {
@@ -47,16 +52,32 @@ function useDatabaseQuery<Data>(
     read: (database: Database) => Data,
 ): UseQueryResult<Data> {
     const { getDatabase } = useApp();
-    return useQuery({ queryKey, queryFn: () => read(getDatabase()), enabled: useIsFocused() });
+    return useQuery({
+        queryKey,
+        queryFn: () => read(getDatabase()),
+        enabled: useIsFocused(),
+        // A new day or range keeps the old data until it is read, so lists stay mounted.
+        placeholderData: keepPreviousData,
+    });
+}
+
+function readCountDetail(database: Database, id: string): CountDetail | null {
+    const count = getEndedCount(database, id);
+    if (!count) return null;
+    const usualRange = count.status === 'completed' ? getUsualRange(database, count) : null;
+    return { count, usualRange };
 }
 
 export function useCountDetail(id: string): UseQueryResult<CountDetail | null> {
-    return useDatabaseQuery(['count', id], (database) => {
-        const count = getEndedCount(database, id);
-        if (!count) return null;
-        const usualRange = count.status === 'completed' ? getUsualRange(database, count) : null;
-        return { count, usualRange };
-    });
+    return useDatabaseQuery(['count', id], (database) => readCountDetail(database, id));
+}
+
+/** Has its own key: a card left open must not keep a stale note cached for Count detail. */
+export function useResultRange(id: string): UseQueryResult<UsualRange | null> {
+    return useDatabaseQuery(
+        ['resultRange', id],
+        (database) => readCountDetail(database, id)?.usualRange ?? null,
+    );
 }
 
 export function useUsualRange(): UseQueryResult<UsualRange | null> {
@@ -66,11 +87,11 @@ export function useUsualRange(): UseQueryResult<UsualRange | null> {
 export function useRangeOverview(range: ExportRange): UseQueryResult<RangeOverview> {
     const today = useEnvironment((state) => state.today);
     return useDatabaseQuery(['overview', range, today], (database) => {
-        const counted = getCountedPeriod(database);
-        const period = getExportPeriod(range, today, counted);
+        const countedPeriod = getCountedPeriod(database);
+        const period = getExportPeriod(range, today, countedPeriod);
         const chart = getChartData(
             database,
-            getChartPeriod(range, period, counted?.lastDay ?? today),
+            getChartPeriod(range, period, countedPeriod?.lastDay ?? today),
         );
         return { period, chart, ...getPeriodTotals(database, period) };
     });

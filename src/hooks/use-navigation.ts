@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 
 import { useDatabase, useSettings } from './use-app';
 
@@ -17,5 +17,11 @@ export function useHomePath(): HomePath {
 /** Goes back, or home from a screen that was opened by a link. */
 export function useGoBack(): () => void {
     const homePath = useHomePath();
-    return () => (router.canGoBack() ? router.back() : router.replace(homePath));
+    const navigation = useNavigation();
+    return () => {
+        // A second press while the screen closes would go back twice.
+        if (!navigation.isFocused()) return;
+        if (navigation.canGoBack()) navigation.goBack();
+        else router.replace(homePath);
+    };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 
@@ -26,20 +27,34 @@ export function useInitialFocus<Target extends HostInstance>(): RefObject<Target
     return ref;
 }
 
+/** Moves screen reader focus to the returned ref after each change that `shouldFocus` accepts. */
+export function useFocusOnChange<Target extends HostInstance, Value>(
+    value: Value,
+    shouldFocus: (previous: Value, next: Value) => boolean,
+): RefObject<Target | null> {
+    const { screenReader } = useServices();
+    const isScreenFocused = useIsFocused();
+    const ref = useRef<Target>(null);
+    const previousRef = useRef(value);
+
+    useEffect(() => {
+        const previous = previousRef.current;
+        previousRef.current = value;
+        const isDue = isScreenFocused && previous !== value && shouldFocus(previous, value);
+        return isDue ? scheduleFocus(screenReader, ref) : undefined;
+    }, [value, shouldFocus, isScreenFocused, screenReader]);
+    return ref;
+}
+
+function hasClosed(_wasOpen: boolean, isOpen: boolean): boolean {
+    return !isOpen;
+}
+
 /** Moves screen reader focus back to the returned ref when a dialog closes. */
 export function useFocusReturn<Target extends HostInstance>(
     isDialogOpen: boolean,
 ): RefObject<Target | null> {
-    const { screenReader } = useServices();
-    const ref = useRef<Target>(null);
-    const wasOpenRef = useRef(false);
-
-    useEffect(() => {
-        const hasClosed = wasOpenRef.current && !isDialogOpen;
-        wasOpenRef.current = isDialogOpen;
-        return hasClosed ? scheduleFocus(screenReader, ref) : undefined;
-    }, [isDialogOpen, screenReader]);
-    return ref;
+    return useFocusOnChange<Target, boolean>(isDialogOpen, hasClosed);
 }
 
 /** Announces `text` when the component mounts and whenever it changes. */

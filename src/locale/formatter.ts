@@ -1,5 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@/constants/time';
-import { toWallClockMs, type EpochDay } from '@/helpers/local-day';
+import { toEpochDay, toWallClockMs, type EpochDay, type IsoDate } from '@/helpers/local-day';
 
 import type { DeviceLocale } from './device-locale';
 import type { LanguageCode } from './languages';
@@ -22,6 +22,7 @@ export interface Formatter {
     localizeDigits: (text: string) => string;
     formatNumber: (value: number) => string;
     formatDay: (day: EpochDay, style: keyof typeof DATE_STYLES) => string;
+    formatDate: (date: IsoDate, style: keyof typeof DATE_STYLES) => string;
     /** The wall clock time at `tzOffsetMin`, whatever the device's current zone. */
     formatTime: (instantMs: number, tzOffsetMin: number, style: keyof typeof TIME_STYLES) => string;
     /** `m:ss`, or `h:mm:ss` from one hour. */
@@ -59,11 +60,16 @@ export function createFormatter(language: LanguageCode, device: FormatPreference
         return localizeDigits(format.format(wallClockMs));
     }
 
+    function formatDay(day: EpochDay, style: keyof typeof DATE_STYLES): string {
+        return formatWallClock(day * DAY_MS, DATE_STYLES[style]);
+    }
+
     return {
         localeTag,
         localizeDigits,
         formatNumber: (value) => numberFormat.format(value),
-        formatDay: (day, style) => formatWallClock(day * DAY_MS, DATE_STYLES[style]),
+        formatDay,
+        formatDate: (date, style) => formatDay(toEpochDay(date), style),
         formatTime: (instantMs, tzOffsetMin, style) =>
             formatWallClock(toWallClockMs(instantMs, tzOffsetMin), TIME_STYLES[style]),
         formatElapsed(elapsedMs) {

@@ -13,7 +13,7 @@ type LeafPath<Tree> = {
         : `${Key}.${LeafPath<Tree[Key]>}`;
 }[keyof Tree & string];
 
-export type TranslationKey = LeafPath<typeof screens & { safety: typeof safety }>;
+type TranslationKey = LeafPath<typeof screens & { safety: typeof safety }>;
 
 /**
  * Numeric values are formatted for the locale. `count` selects the plural form, and the

@@ -1,7 +1,7 @@
 import { APP_NAME } from '@/constants/app';
 import type { ChartData } from '@/helpers/chart-geometry';
 import type { EndedCount } from '@/helpers/count';
-import { toEpochDay, type EpochDay, type IsoDate, type Period } from '@/helpers/local-day';
+import { type EpochDay, type IsoDate, type Period } from '@/helpers/local-day';
 import type { PaperSize } from '@/helpers/paper-size';
 import { getPregnancyWeek } from '@/helpers/pregnancy-week';
 import type { UsualRange } from '@/helpers/usual-range';
@@ -32,11 +32,11 @@ function renderFact(label: string, value: string, detail: string | null): Markup
     </div>`;
 }
 
-function renderDueDate(dueDate: IsoDate, today: EpochDay, { t, formatDay }: Locale): Markup {
+function renderDueDate(dueDate: IsoDate, today: EpochDay, { t, formatDate }: Locale): Markup {
     const { week, position } = getPregnancyWeek(dueDate, today);
     // A clamped week is not her week, so it is never printed.
     const weekText = position === 'within' ? t('learn.week', { week }) : null;
-    return renderFact(t('dueDate.title'), formatDay(toEpochDay(dueDate), 'medium'), weekText);
+    return renderFact(t('dueDate.title'), formatDate(dueDate, 'medium'), weekText);
 }
 
 function renderFacts(report: Report, locale: Locale): Markup {

@@ -38,7 +38,9 @@ export function createApp(services: AppServices): App {
     const refreshHistory = (): void => void queryClient.invalidateQueries();
 
     const settingsStore = createSettingsStore(services.storage);
-    const databaseStore = createDatabaseStore(services, () => countStore.getState().load());
+    const databaseStore = createDatabaseStore(services, () =>
+        countStore.getState().loadActiveCount(),
+    );
     const { getDatabase, open } = databaseStore.getState();
     const countStore: StoreApi<CountState> = createCountStore({
         clock: services.clock,

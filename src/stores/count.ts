@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { RESULT_TIMEOUT_MS } from '@/constants/count';
 import { applyCountWrite, getActiveCount } from '@/crud/active-count';
 import type { Database } from '@/db/database';
 import type { ActiveCount, EndedCount } from '@/helpers/count';
@@ -24,7 +25,7 @@ interface CountData {
 }
 
 export interface CountState extends CountData {
-    load: () => void;
+    loadActiveCount: () => void;
     /** Returns the kick's number, or null if the open result card made it ignore the tap. */
     recordKick: () => number | null;
     undoKick: () => void;
@@ -33,6 +34,8 @@ export interface CountState extends CountData {
     confirmStop: () => void;
     stopIfExpired: () => void;
     dismissResult: () => void;
+    /** Closes a result card that was left open long ago, which would ignore new taps. */
+    dismissStaleResult: () => void;
     retrySave: () => void;
     reset: () => void;
 }
@@ -94,7 +97,7 @@ export function createCountStore(options: CountStoreOptions): StoreApi<CountStat
         return {
             ...IDLE,
 
-            load() {
+            loadActiveCount() {
                 set({ activeCount: getActiveCount(getDatabase()) });
                 applyAutoStop(clock.getNowMs());
             },
@@ -131,6 +134,12 @@ export function createCountStore(options: CountStoreOptions): StoreApi<CountStat
             stopIfExpired: () => void applyAutoStop(clock.getNowMs()),
 
             dismissResult: () => set({ result: null }),
+
+            dismissStaleResult() {
+                const { result } = get();
+                if (result && clock.getNowMs() - result.endedAt >= RESULT_TIMEOUT_MS)
+                    set({ result: null });
+            },
 
             retrySave: () => set({ pendingWrites: saveWrites(get().pendingWrites) }),
 

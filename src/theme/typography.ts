@@ -10,7 +10,7 @@ interface TypeStyle {
     maxFontScale: number;
 }
 
-export const FONT_WEIGHTS = { regular: '400', semibold: '600', bold: '700', heavy: '800' } as const;
+const FONT_WEIGHTS = { regular: '400', semibold: '600', bold: '700', heavy: '800' } as const;
 export type FontWeight = keyof typeof FONT_WEIGHTS;
 
 export const TYPE_STYLES = {

@@ -114,3 +114,26 @@ test('a shared file stays until after the first frame of the next launch', async
     await advanceTime(1000);
     expect(device.services.files.contents.size).toBe(0);
 });
+
+test('a PDF that is ready while Urgent is open is discarded, not shared', async () => {
+    const { files } = (await launchOnNewDevice({ counts: COUNTS, url: '/history' })).services;
+    files.writePdf.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000)));
+    await press('Export PDF');
+    await sharePdf();
+    await press('Back');
+    await press('Movements feel reduced?', 'link');
+    await advanceTime(5000);
+    expect(files.share).not.toHaveBeenCalled();
+    expect(files.remove).toHaveBeenCalledWith(FILE_NAME);
+});
+
+test('a failure is shown also after reopening the screen', async () => {
+    const { files } = (await launchOnNewDevice({ counts: COUNTS, url: '/history' })).services;
+    files.writePdf.mockReturnValue(new Promise(() => undefined));
+    await press('Export PDF');
+    await sharePdf();
+    await press('Back');
+    await press('Export PDF');
+    await advanceTime(60_000);
+    expect(screen.getByText(ERROR_TEXT)).toBeVisible();
+});

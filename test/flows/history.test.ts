@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { HOUR_MS } from '@/constants/time';
 import {
     advanceTime,
     flushUpdates,
@@ -13,8 +14,6 @@ import {
 } from '@test/support/app';
 import { createCountAt, createDailyCounts } from '@test/support/counts';
 import { createTestDevice } from '@test/support/device';
-
-const HOUR_MS = 3_600_000;
 
 const openHistory = (counts) => launchOnNewDevice({ counts, url: '/history' });
 const getChart = () => screen.getByRole('adjustable', { name: 'Chart of your counts, day by day' });

@@ -62,5 +62,6 @@ test('an article leads to the next', async () => {
 
 test('the last article has no next article', async () => {
     await launchOnNewDevice({ url: '/articles/myth-calling-again' });
+    expect(screen.getByRole('heading', { name: /^Myth: Calling again/ })).toBeVisible();
     expect(screen.queryByText('Next article')).toBeNull();
 });

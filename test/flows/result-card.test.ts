@@ -58,3 +58,13 @@ test('the card closes when its count is deleted from History', async () => {
     await press('Count');
     expect(screen.getByText('Tap when you feel a movement')).toBeVisible();
 });
+
+test.each([
+    [29, 'Record kick, 10 so far'],
+    [31, 'Record kick, 1 so far'],
+])('a tap on returning %i min after the result leaves "%s"', async (minutes, expectedName) => {
+    await completeCountAfter([], 20);
+    await resumeAfter(minutes * 60_000);
+    await tapBump(1);
+    expect(screen.getByRole('button', { name: expectedName })).toBeVisible();
+});

@@ -98,3 +98,11 @@ test('History shows the banner while a count is unsaved', async () => {
     await press('History');
     expect(screen.getByText(BANNER)).toBeVisible();
 });
+
+test('a Retry that fails again is announced', async () => {
+    const device = await launchAndFailAfter(3);
+    await tapBump(1);
+    device.services.screenReader.announce.mockClear();
+    await press('Retry');
+    expect(device.services.screenReader.announce.mock.calls).toEqual([[BANNER]]);
+});

@@ -89,6 +89,13 @@ describe('the care team phone', () => {
         expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('555-0100 x12');
     });
 
+    test('is removed by saving an empty field', async () => {
+        await openSetting(/^Care team phone/, { careTeamPhone: '5550100' });
+        await typeText('Phone number', '');
+        await press('Save');
+        expect(screen.getByRole('button', { name: 'Care team phone, Not set' })).toBeVisible();
+    });
+
     test('can be removed', async () => {
         await openSetting(/^Care team phone/, { careTeamPhone: '5550100' });
         await press('Remove number');
@@ -115,7 +122,7 @@ describe('the language', () => {
         const device = await openSetting(/^Language/);
         await press('العربية', 'radio');
         expect(screen.getByRole('heading', { name: 'اللغة' })).toBeVisible();
-        expect(screen.UNSAFE_getByProps({ direction: 'rtl' })).toBeDefined();
+        expect(screen.root.findAllByType('View').at(1)).toHaveStyle({ direction: 'rtl' });
         expect(device.services.system.setLanguage).toHaveBeenLastCalledWith('ar');
     });
 

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import {
     advanceTime,
     getBump,
@@ -12,8 +13,6 @@ import {
 } from '@test/support/app';
 import { createDailyCounts } from '@test/support/counts';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const NOTICE =
     'Your last count stopped after 2 hours with 6 kicks. If you were counting all that time, contact your obstetrician, midwife or labor and delivery unit now. Do not count again first.';
 const SELECT_COUNTS = 'SELECT status, kick_count, duration_sec FROM counts ORDER BY started_at';
@@ -79,7 +78,6 @@ describe('Stop', () => {
         await launchAndTap(6);
         await press('Stop');
         await resumeAfter(2 * HOUR_MS);
-        await tapBump(1);
         expect(screen.queryByText('Stop this count?')).toBeNull();
     });
 });

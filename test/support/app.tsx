@@ -3,6 +3,7 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { AppProvider } from '@/components/providers/app-provider';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/hooks/use-double-tap-guard';
 import { createApp } from '@/stores/app';
 
 import { NOW_MS } from './counts';
@@ -82,7 +83,10 @@ export async function tapBump(tapCount, intervalMs = 0) {
     await flushUpdates();
 }
 
+/** Presses as a person would: after a new button has stopped ignoring double taps. */
 export async function press(name, role = 'button') {
+    if (screen.queryByRole(role, { name, disabled: true }))
+        await advanceTime(DOUBLE_TAP_INTERVAL_MS);
     fireEvent.press(screen.getByRole(role, { name }));
     await flushUpdates();
 }

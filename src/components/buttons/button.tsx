@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { ActivityIndicator, type View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
+import { useDoubleTapGuard } from '@/hooks/use-double-tap-guard';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { ColorName } from '@/theme/themes';
 
@@ -26,6 +27,8 @@ export interface ButtonProps {
     icon?: IconName;
     isDisabled?: boolean;
     isBusy?: boolean;
+    /** For a button that appears where the previous one was pressed. */
+    guardsDoubleTap?: boolean;
     ref?: Ref<View>;
 }
 
@@ -36,17 +39,19 @@ export function Button({
     icon,
     isDisabled = false,
     isBusy = false,
+    guardsDoubleTap = false,
     ...props
 }: ButtonProps): ReactElement {
     const { theme } = useUnistyles();
     const isLargeText = useIsLargeText();
+    const isGuarding = useDoubleTapGuard(guardsDoubleTap);
     const { fill, content } = COLORS[isDisabled ? 'disabled' : variant];
     styles.useVariants({ size });
 
     return (
         <Pressable
             label={label}
-            disabled={isDisabled || isBusy}
+            disabled={isDisabled || isBusy || isGuarding}
             aria-busy={isBusy}
             style={[styles.button, styles.fill(fill)]}
             {...props}

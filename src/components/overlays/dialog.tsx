@@ -8,7 +8,7 @@ import type { ButtonProps } from '../buttons/button';
 import { ButtonPair } from '../buttons/button-pair';
 import { Sheet, type SheetProps } from './sheet';
 
-interface DialogProps extends Omit<SheetProps, 'actions'> {
+interface DialogProps extends Omit<SheetProps, 'actions' | 'passesTouches'> {
     confirm: ButtonProps;
     /** Replaces the Cancel button. */
     decline?: ButtonProps;
@@ -20,7 +20,15 @@ export function Dialog({ confirm, decline, ...props }: DialogProps): ReactElemen
     const cancel = { label: t('common.cancel'), onPress: props.onDismiss };
     return (
         <View style={styles.scrim}>
-            <Sheet actions={<ButtonPair start={decline ?? cancel} end={confirm} />} {...props} />
+            <Sheet
+                actions={
+                    <ButtonPair
+                        start={decline ?? cancel}
+                        end={{ ...confirm, guardsDoubleTap: true }}
+                    />
+                }
+                {...props}
+            />
         </View>
     );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useInitialFocus } from '@/hooks/use-screen-reader';
 
+import { OverflowScroll } from '../layout/overflow-scroll';
 import { Heading } from '../primitives/heading';
 
 export interface SheetProps extends PropsWithChildren {
@@ -13,11 +14,20 @@ export interface SheetProps extends PropsWithChildren {
     onDismiss: () => void;
     /** Stays in view below the scrolling content. */
     actions?: ReactElement;
+    /** For a sheet of text only, over the bump. */
+    passesTouches?: boolean;
 }
 
 /** A card at the bottom of its parent. It takes screen reader focus when it opens. */
-export function Sheet({ title, onDismiss, actions, children }: SheetProps): ReactElement {
+export function Sheet({
+    title,
+    onDismiss,
+    actions,
+    passesTouches,
+    children,
+}: SheetProps): ReactElement {
     const titleRef = useInitialFocus<NativeText>();
+    const Scroller = passesTouches ? OverflowScroll : ScrollView;
     useHardwareBack(onDismiss);
 
     return (
@@ -25,14 +35,17 @@ export function Sheet({ title, onDismiss, actions, children }: SheetProps): Reac
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onDismiss}
+            pointerEvents={passesTouches ? 'box-none' : 'auto'}
             style={styles.sheet}
         >
-            <ScrollView contentContainerStyle={styles.content}>
-                <Heading ref={titleRef} variant="figure">
-                    {title}
-                </Heading>
-                {children}
-            </ScrollView>
+            <Scroller>
+                <View pointerEvents={passesTouches ? 'none' : 'auto'} style={styles.content}>
+                    <Heading ref={titleRef} variant="figure">
+                        {title}
+                    </Heading>
+                    {children}
+                </View>
+            </Scroller>
             {actions && <View style={styles.actions}>{actions}</View>}
         </View>
     );

@@ -16,7 +16,10 @@ export function CountDetailScreen(): ReactElement {
     const { data: detail, isError } = useCountDetail(id);
 
     if (detail === null) return <NotFound />;
-    if (detail) return <DetailContent key={id} detail={detail} focusesNote={focus === 'note'} />;
+    if (detail)
+        return (
+            <DetailContent key={detail.count.id} detail={detail} focusesNote={focus === 'note'} />
+        );
     return (
         <Screen footer={<UrgentLink />}>
             <Header />

@@ -22,7 +22,7 @@ export function ExportScreen(): ReactElement {
     const isLargeText = useIsLargeText();
     const [range, setRange] = useState<ExportRange>('month');
     const { data: overview, isError } = useRangeOverview(range);
-    const { start, isRunning, hasFailed } = useReportExport();
+    const { startExport, isRunning, hasFailed } = useReportExport();
 
     // With large text the reminder would take half the screen in the footer, so it scrolls.
     const reminder = (
@@ -40,7 +40,7 @@ export function ExportScreen(): ReactElement {
                 label={t(isRunning ? 'export.preparing' : 'export.share')}
                 isDisabled={!overview?.countTotal}
                 isBusy={isRunning}
-                onPress={() => start(range)}
+                onPress={() => startExport(range)}
             />
         </>
     );

@@ -9,14 +9,13 @@ import { PageTitle } from '@/components/layout/page-title';
 import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Section } from '@/components/layout/section';
-import { toEpochDay } from '@/helpers/local-day';
 import { useSettings } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 import { formatPhoneNumber } from '@/locale/phrases';
 
 export function SettingsScreen(): ReactElement {
     const locale = useLocale();
-    const { t, formatDay } = locale;
+    const { t, formatDate } = locale;
     const { dueDate, careTeamPhone, appearance, hapticsOn, update } = useSettings((state) => state);
     const notSet = t('settings.notSet');
 
@@ -30,7 +29,7 @@ export function SettingsScreen(): ReactElement {
                         <GroupRow
                             icon="calendar"
                             title={t('dueDate.title')}
-                            value={dueDate ? formatDay(toEpochDay(dueDate), 'medium') : notSet}
+                            value={dueDate ? formatDate(dueDate, 'medium') : notSet}
                             onPress={() => router.navigate('/settings/due-date')}
                         />
                         <GroupRow

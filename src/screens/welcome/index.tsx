@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
 import { UrgentLink } from '@/components/buttons/urgent-link';
-import { useDueDatePicker } from '@/components/forms/due-date-picker';
+import { SaveBanner } from '@/components/feedback/save-banner';
+import { useDueDatePicker } from '@/components/forms/use-due-date-picker';
 import { BumpBody, BumpFootprint, BumpRipples } from '@/components/illustrations/bump';
 import { Group } from '@/components/layout/group';
 import { GroupRow } from '@/components/layout/group-row';
@@ -16,12 +17,11 @@ import { Heading } from '@/components/primitives/heading';
 import { Column } from '@/components/primitives/stack';
 import { Text } from '@/components/primitives/text';
 import { APP_NAME } from '@/constants/app';
-import { toEpochDay } from '@/helpers/local-day';
 import { useSettings } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 
 export function WelcomeScreen(): ReactElement {
-    const { t, formatDay } = useLocale();
+    const { t, formatDate } = useLocale();
     const dueDate = useSettings((state) => state.dueDate);
     const updateSettings = useSettings((state) => state.update);
     const { open: openPicker, triggerRef, dialog } = useDueDatePicker();
@@ -45,10 +45,12 @@ export function WelcomeScreen(): ReactElement {
     );
     const footer = (
         <>
+            <SaveBanner />
             <UrgentLink />
             {!dialog && (
                 <Button
                     label={t('welcome.continue')}
+                    guardsDoubleTap
                     onPress={() => updateSettings({ onboardingDone: true })}
                 />
             )}
@@ -73,11 +75,7 @@ export function WelcomeScreen(): ReactElement {
                         ref={triggerRef}
                         icon="calendar"
                         title={t('dueDate.title')}
-                        value={
-                            dueDate
-                                ? formatDay(toEpochDay(dueDate), 'medium')
-                                : t('welcome.optional')
-                        }
+                        value={dueDate ? formatDate(dueDate, 'medium') : t('welcome.optional')}
                         onPress={openPicker}
                     />
                 </Group>

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
+import { OverflowScroll } from '@/components/layout/overflow-scroll';
 import { Text } from '@/components/primitives/text';
 import { useSettings } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 import { useAnnouncement } from '@/hooks/use-screen-reader';
-
-import { OverflowScroll } from './overflow-scroll';
 
 function NoticeCard({ kickCount }: { kickCount: number }): ReactElement {
     const { t } = useLocale();

@@ -34,7 +34,9 @@ function PhaseButtons({ phase }: { phase: CountPhase }): ReactElement {
     if (phase === 'result') {
         return (
             <ButtonPair
+                key="result"
                 start={{
+                    guardsDoubleTap: true,
                     label: t('count.addNote'),
                     isDisabled: hasPendingWrites,
                     onPress: openNote,

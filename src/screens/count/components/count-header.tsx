@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { OverflowScroll } from '@/components/layout/overflow-scroll';
 import { SegmentedProgress } from '@/components/layout/segmented-progress';
 import { Heading } from '@/components/primitives/heading';
 import { Column } from '@/components/primitives/stack';
@@ -12,7 +13,6 @@ import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocale } from '@/hooks/use-locale';
 import { getKickCount } from '@/stores/count';
 
-import { OverflowScroll } from './overflow-scroll';
 import { Timer } from './timer';
 
 function IdlePrompt(): ReactElement {

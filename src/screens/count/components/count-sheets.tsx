@@ -8,24 +8,23 @@ import { Sheet } from '@/components/overlays/sheet';
 import { Text } from '@/components/primitives/text';
 import type { EndedCount } from '@/helpers/count';
 import { useCount } from '@/hooks/use-app';
-import { useCountDetail } from '@/hooks/use-history-queries';
+import { useResultRange } from '@/hooks/use-history-queries';
 import { useLocale } from '@/hooks/use-locale';
 import { formatResultSummary } from '@/locale/phrases';
 
 import { useCountPhase } from '../hooks/use-count-phase';
-import { OverflowScroll } from './overflow-scroll';
 import { SheetOverlay } from './sheet-overlay';
 
 function ResultCard({ count }: { count: EndedCount }): ReactElement {
     const locale = useLocale();
     const dismissResult = useCount((state) => state.dismissResult);
-    const { data: detail } = useCountDetail(count.id);
+    const { data: usualRange = null } = useResultRange(count.id);
 
     return (
         <SheetOverlay>
             <Sheet title={formatResultSummary(locale, count)} onDismiss={dismissResult}>
                 <SaveBanner />
-                <ResultDetails count={count} usualRange={detail?.usualRange ?? null} />
+                <ResultDetails count={count} usualRange={usualRange} />
                 <Separator />
                 <ContactGuidance />
             </Sheet>
@@ -33,13 +32,13 @@ function ResultCard({ count }: { count: EndedCount }): ReactElement {
     );
 }
 
-/** The count is still running, so the bump above this sheet stays live. */
+/** The count is still running, so taps reach the bump above and through this sheet. */
 function StopConfirmation(): ReactElement {
     const { t } = useLocale();
     const cancelStop = useCount((state) => state.cancelStop);
     return (
         <SheetOverlay>
-            <Sheet title={t('count.stopTitle')} onDismiss={cancelStop}>
+            <Sheet title={t('count.stopTitle')} onDismiss={cancelStop} passesTouches>
                 <Text color="textMuted">{t('count.stopBody')}</Text>
                 <Separator />
                 <ContactGuidance />
@@ -54,14 +53,4 @@ export function CountSheets(): ReactElement | null {
     const phase = useCountPhase();
     if (result) return <ResultCard count={result} />;
     return phase === 'confirmingStop' ? <StopConfirmation /> : null;
-}
-
-/** The banner in the tap area. An open result card shows its own. */
-export function CountSaveBanner(): ReactElement | null {
-    if (useCountPhase() === 'result') return null;
-    return (
-        <OverflowScroll>
-            <SaveBanner />
-        </OverflowScroll>
-    );
 }

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { useApp, useCount } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
-import { useFocusReturn } from '@/hooks/use-screen-reader';
+import { useFocusOnChange } from '@/hooks/use-screen-reader';
 import { getKickCount } from '@/stores/count';
 
-import { useCountPhase } from '../hooks/use-count-phase';
+import { useCountPhase, type CountPhase } from '../hooks/use-count-phase';
 
 const UNREACHABLE_DISTANCE = 100_000;
 
@@ -19,13 +19,17 @@ function getActivationProps(onActivate: () => void): ViewProps {
         : { onAccessibilityTap: onActivate };
 }
 
+function hasRemovedFocusedControl(previous: CountPhase, next: CountPhase): boolean {
+    return next === 'idle' || (previous === 'confirmingStop' && next === 'active');
+}
+
 /** The invisible surface under the number and the illustration. Every touch-down is a kick. */
 export function TapTarget({ onKick }: { onKick: (kickNumber: number) => void }): ReactElement {
     const { t, language } = useLocale();
     const { services, countStore, settingsStore } = useApp();
     const kickCount = useCount(getKickCount);
     const phase = useCountPhase();
-    const targetRef = useFocusReturn<View>(phase === 'confirmingStop' || phase === 'result');
+    const targetRef = useFocusOnChange<View, CountPhase>(phase, hasRemovedFocusedControl);
 
     function recordKick(): void {
         const kickNumber = countStore.getState().recordKick();

@@ -8,7 +8,6 @@ import { GroupRow } from '@/components/layout/group-row';
 import { Section } from '@/components/layout/section';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
-import { toEpochDay } from '@/helpers/local-day';
 import { useSettings } from '@/hooks/use-app';
 import type { RangeOverview } from '@/hooks/use-history-queries';
 import { useLocale } from '@/hooks/use-locale';
@@ -16,7 +15,7 @@ import { formatPeriod } from '@/locale/phrases';
 
 export function ExportPreview({ overview }: { overview: RangeOverview }): ReactElement {
     const locale = useLocale();
-    const { t, formatDay, formatNumber } = locale;
+    const { t, formatDate, formatNumber } = locale;
     const dueDate = useSettings((state) => state.dueDate);
     const { countTotal, noteTotal, period, chart } = overview;
 
@@ -47,7 +46,7 @@ export function ExportPreview({ overview }: { overview: RangeOverview }): ReactE
                         <GroupRow
                             icon="calendar"
                             title={t('dueDate.title')}
-                            value={formatDay(toEpochDay(dueDate), 'medium')}
+                            value={formatDate(dueDate, 'medium')}
                         />
                     )}
                 </Group>

@@ -1,15 +1,20 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 
 import { shareReport } from '@/actions/report';
+import { MINUTE_MS } from '@/constants/time';
+import { waitForNextFrame } from '@/helpers/next-frame';
 import type { ExportRange } from '@/helpers/periods';
-import { waitForNextFrame } from '@/helpers/timeout';
 import { useApp } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 
-const FILTER = { mutationKey: ['report'] };
+const REPORT_MUTATION = { mutationKey: ['report'] };
+/** How long a later visit to the screen still shows the outcome. */
+const OUTCOME_RETENTION_MS = 5 * MINUTE_MS;
 
 interface ReportExport {
-    start: (range: ExportRange) => void;
+    startExport: (range: ExportRange) => void;
     isRunning: boolean;
     hasFailed: boolean;
 }
@@ -18,19 +23,25 @@ interface ReportExport {
 export function useReportExport(): ReportExport {
     const app = useApp();
     const locale = useLocale();
-    const { mutate, isError } = useMutation({
-        ...FILTER,
+    const navigation = useNavigation<NavigationProp<ParamListBase>>();
+    const status = useMutationState({ filters: REPORT_MUTATION }).at(-1)?.status;
+
+    // The share sheet must not open over another screen, least of all Urgent.
+    const canShare = (): boolean => navigation.getState().routes.at(-1)?.name === 'export';
+    const { mutate } = useMutation({
+        ...REPORT_MUTATION,
+        gcTime: OUTCOME_RETENTION_MS,
         mutationFn: async (range: ExportRange) => {
             await waitForNextFrame();
-            await shareReport(app, range, locale);
+            await shareReport(app, range, locale, canShare);
         },
     });
 
     return {
-        start(range) {
-            if (app.queryClient.isMutating(FILTER) === 0) mutate(range);
+        startExport(range) {
+            if (app.queryClient.isMutating(REPORT_MUTATION) === 0) mutate(range);
         },
-        isRunning: useIsMutating(FILTER) > 0,
-        hasFailed: isError,
+        isRunning: status === 'pending',
+        hasFailed: status === 'error',
     };
 }

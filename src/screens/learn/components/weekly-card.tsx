@@ -9,7 +9,7 @@ import { SegmentedProgress } from '@/components/layout/segmented-progress';
 import { Separator } from '@/components/layout/separator';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
-import { toEpochDay, type IsoDate } from '@/helpers/local-day';
+import { type IsoDate } from '@/helpers/local-day';
 import { FIRST_NOTE_WEEK, getPregnancyWeek, LAST_NOTE_WEEK } from '@/helpers/pregnancy-week';
 import { useEnvironment } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
@@ -17,11 +17,11 @@ import { getWeeklyNote } from '@/locale/content';
 
 export function WeeklyCard({ dueDate }: { dueDate: IsoDate }): ReactElement {
     const locale = useLocale();
-    const { t, formatDay } = locale;
+    const { t, formatDate } = locale;
     const today = useEnvironment((state) => state.today);
     const { week, position } = getPregnancyWeek(dueDate, today);
 
-    const due = t('learn.due', { date: formatDay(toEpochDay(dueDate), 'monthDay') });
+    const due = t('learn.due', { date: formatDate(dueDate, 'monthDay') });
     const titles = {
         before: t('learn.lookingAhead'),
         within: t('learn.week', { week }),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SaveBanner } from '@/components/feedback/save-banner';
 import { RadioRow } from '@/components/forms/radio-row';
 import { Group } from '@/components/layout/group';
 import { Header } from '@/components/layout/header';
@@ -16,7 +17,7 @@ export function AppearanceScreen(): ReactElement {
     const updateSettings = useSettings((state) => state.update);
 
     return (
-        <Screen>
+        <Screen footer={<SaveBanner />}>
             <Header title={t('appearance.title')} />
             <ScrollContent>
                 <Section footnote={t('appearance.explanation')}>

@@ -13,13 +13,13 @@ import { Screen } from '@/components/layout/screen';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
-import { waitForNextFrame } from '@/helpers/timeout';
+import { waitForNextFrame } from '@/helpers/next-frame';
 import { useApp } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 import { useFocusReturn } from '@/hooks/use-screen-reader';
 
 import { RestoreDialog } from './components/restore-dialog';
-import { useRestore } from './use-restore';
+import { useRestore } from './hooks/use-restore';
 
 function SaveBackupCard(): ReactElement {
     const { t } = useLocale();
@@ -46,10 +46,15 @@ function SaveBackupCard(): ReactElement {
 
 export function BackupScreen(): ReactElement {
     const { t } = useLocale();
-    const { preview, outcome, isBusy, pickFile, confirm, cancel } = useRestore();
+    const { preview, outcome, isBusy, pickFile, confirmRestore, cancelRestore } = useRestore();
     const pickButtonRef = useFocusReturn<View>(preview !== null);
     const dialog = preview && (
-        <RestoreDialog preview={preview} isBusy={isBusy} onConfirm={confirm} onCancel={cancel} />
+        <RestoreDialog
+            preview={preview}
+            isBusy={isBusy}
+            onConfirm={confirmRestore}
+            onCancel={cancelRestore}
+        />
     );
 
     return (

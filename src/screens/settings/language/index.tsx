@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SaveBanner } from '@/components/feedback/save-banner';
 import { LanguageList } from '@/components/forms/language-list';
 import { Header } from '@/components/layout/header';
 import { Screen } from '@/components/layout/screen';
@@ -10,7 +11,7 @@ export function LanguageSettingScreen(): ReactElement {
     const { t } = useLocale();
     const updateSettings = useSettings((state) => state.update);
     return (
-        <Screen>
+        <Screen footer={<SaveBanner />}>
             <Header title={t('settings.language')} />
             <LanguageList onSelect={(language) => updateSettings({ language })} />
         </Screen>

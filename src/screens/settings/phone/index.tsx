@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { View } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { Message } from '@/components/feedback/message';
@@ -11,8 +12,9 @@ import { Dialog } from '@/components/overlays/dialog';
 import { parsePhoneNumber } from '@/helpers/phone-number';
 import { useSettings } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
+import { useFocusReturn } from '@/hooks/use-screen-reader';
 
-import { useLeaveGuard } from './use-leave-guard';
+import { useExitGuard } from './hooks/use-exit-guard';
 
 export function PhoneScreen(): ReactElement {
     const { t } = useLocale();
@@ -20,20 +22,23 @@ export function PhoneScreen(): ReactElement {
     const updateSettings = useSettings((state) => state.update);
     const [text, setText] = useState(savedNumber ?? '');
     const [errorText, setErrorText] = useState<string | null>(null);
-    const { isAsking, stay, leave } = useLeaveGuard(text.trim() !== '' && text !== savedNumber);
+    const { isConfirmingExit, cancelExit, confirmExit } = useExitGuard(
+        text.trim() !== '' && text !== savedNumber,
+    );
+    const saveButtonRef = useFocusReturn<View>(isConfirmingExit);
 
     function storeNumber(careTeamPhone: string | null): void {
         updateSettings({ careTeamPhone });
-        leave();
+        confirmExit();
     }
 
     function submitText(): void {
-        const result = parsePhoneNumber(text);
+        const result = text.trim() === '' ? { phoneNumber: null } : parsePhoneNumber(text);
         if ('phoneNumber' in result) {
             storeNumber(result.phoneNumber);
         } else {
             setErrorText(t(`phone.errors.${result.error}`, result));
-            stay();
+            cancelExit();
         }
     }
 
@@ -43,17 +48,17 @@ export function PhoneScreen(): ReactElement {
     }
 
     const saveButton = { label: t('common.save'), onPress: submitText };
-    const dialog = isAsking && (
+    const dialog = isConfirmingExit && (
         <Dialog
             title={t('phone.discardTitle')}
-            onDismiss={stay}
-            decline={{ label: t('phone.discard'), onPress: leave }}
+            onDismiss={cancelExit}
+            decline={{ label: t('phone.discard'), onPress: confirmExit }}
             confirm={saveButton}
         />
     );
 
     return (
-        <Screen footer={!dialog && <Button {...saveButton} />} dialog={dialog}>
+        <Screen footer={!dialog && <Button ref={saveButtonRef} {...saveButton} />} dialog={dialog}>
             <Header title={t('phone.title')} />
             <ScrollContent>
                 <TextField

@@ -6,7 +6,7 @@ import { GroupRow } from '@/components/layout/group-row';
 import { Dialog } from '@/components/overlays/dialog';
 import { Text } from '@/components/primitives/text';
 import type { Backup } from '@/helpers/backup';
-import { getLocalDay, toEpochDay } from '@/helpers/local-day';
+import { getLocalDay } from '@/helpers/local-day';
 import { useServices } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 import { formatPhoneNumber } from '@/locale/phrases';
@@ -25,7 +25,7 @@ export function RestoreDialog({
     onCancel,
 }: RestoreDialogProps): ReactElement {
     const locale = useLocale();
-    const { t, formatNumber, formatDay } = locale;
+    const { t, formatNumber, formatDay, formatDate } = locale;
     const { clock } = useServices();
     const { backup, newCountTotal } = preview;
     const { dueDate, careTeamPhone } = backup.settings;
@@ -50,10 +50,7 @@ export function RestoreDialog({
                 />
                 <GroupRow title={t('backup.previewNotes')} value={formatNumber(noteTotal)} />
                 {dueDate && (
-                    <GroupRow
-                        title={t('dueDate.title')}
-                        value={formatDay(toEpochDay(dueDate), 'medium')}
-                    />
+                    <GroupRow title={t('dueDate.title')} value={formatDate(dueDate, 'medium')} />
                 )}
                 {careTeamPhone && (
                     <GroupRow

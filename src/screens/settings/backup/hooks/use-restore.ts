@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { pickBackup, restoreBackup, type BackupPreview } from '@/actions/backup';
 import type { Backup, BackupError } from '@/helpers/backup';
-import { waitForNextFrame } from '@/helpers/timeout';
+import { waitForNextFrame } from '@/helpers/next-frame';
 import { useApp } from '@/hooks/use-app';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -18,8 +18,8 @@ interface Restore {
     outcome: Outcome | null;
     isBusy: boolean;
     pickFile: () => void;
-    confirm: (backup: Backup) => void;
-    cancel: () => void;
+    confirmRestore: (backup: Backup) => void;
+    cancelRestore: () => void;
 }
 
 export function useRestore(): Restore {
@@ -52,7 +52,7 @@ export function useRestore(): Restore {
         outcome,
         isBusy: pick.isPending || restore.isPending,
         pickFile: () => pick.mutate(),
-        confirm: restore.mutate,
-        cancel: () => setPreview(null),
+        confirmRestore: restore.mutate,
+        cancelRestore: () => setPreview(null),
     };
 }
