@@ -1,11 +1,12 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { useServices } from './use-app';
 import { useForeground } from './use-foreground';
 
 /**
- * Calls `onTick` whenever the clock reaches `originMs` plus a multiple of `intervalMs`, and on
- * foreground, because timers do not run in the background. A null `originMs` stops the timer.
+ * Calls `onTick` at once, whenever the clock reaches `originMs` plus a multiple of `intervalMs`,
+ * and on foreground, because timers do not run in the background.
+ * A null `originMs` stops the timer.
  */
 export function useClockTick(
     originMs: number | null,
@@ -17,7 +18,7 @@ export function useClockTick(
 
     useForeground(onTick);
 
-    useEffect(() => {
+    useLayoutEffect(() => {
         if (originMs === null) return;
         let timer: ReturnType<typeof setTimeout>;
         const scheduleTick = (): void => {
@@ -28,6 +29,7 @@ export function useClockTick(
             }, intervalMs - sinceTickMs);
         };
         scheduleTick();
+        handleTick();
         return () => clearTimeout(timer);
     }, [clock, originMs, intervalMs]);
 }

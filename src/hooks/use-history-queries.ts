@@ -13,17 +13,10 @@ import {
     PAGE_SIZE,
     type CountKey,
 } from '@/crud/counts';
-import {
-    getChartData,
-    getCountedPeriod,
-    getPeriodTotals,
-    type PeriodTotals,
-} from '@/crud/statistics';
+import { getRangeOverview, type RangeOverview } from '@/crud/overview';
 import type { Database } from '@/db/database';
-import type { ChartData } from '@/helpers/chart-geometry';
 import type { EndedCount, EndedCountWithKicks } from '@/helpers/count';
-import type { Period } from '@/helpers/local-day';
-import { getChartPeriod, getExportPeriod, type ExportRange } from '@/helpers/periods';
+import type { ExportRange } from '@/helpers/periods';
 import type { UsualRange } from '@/helpers/usual-range';
 
 import { useApp, useEnvironment } from './use-app';
@@ -32,12 +25,6 @@ export interface CountDetail {
     count: EndedCountWithKicks;
     /** The range as of this count. Null for a stopped count. */
     usualRange: UsualRange | null;
-}
-
-export interface RangeOverview extends PeriodTotals {
-    period: Period;
-    /** The newest chart of the range. */
-    chart: ChartData;
 }
 
 interface CountList {
@@ -86,15 +73,9 @@ export function useUsualRange(): UseQueryResult<UsualRange | null> {
 
 export function useRangeOverview(range: ExportRange): UseQueryResult<RangeOverview> {
     const today = useEnvironment((state) => state.today);
-    return useDatabaseQuery(['overview', range, today], (database) => {
-        const countedPeriod = getCountedPeriod(database);
-        const period = getExportPeriod(range, today, countedPeriod);
-        const chart = getChartData(
-            database,
-            getChartPeriod(range, period, countedPeriod?.lastDay ?? today),
-        );
-        return { period, chart, ...getPeriodTotals(database, period) };
-    });
+    return useDatabaseQuery(['overview', range, today], (database) =>
+        getRangeOverview(database, range, today),
+    );
 }
 
 export function useCountList(): CountList {

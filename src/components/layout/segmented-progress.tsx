@@ -13,16 +13,17 @@ interface SegmentedProgressProps {
     trackColor: ColorName;
 }
 
+function Segment({ color }: { color: ColorName }): ReactElement {
+    return <View style={styles.segment(color)} />;
+}
+
 /** Decorative: the figure beside it gives the same value. */
 export function SegmentedProgress(props: SegmentedProgressProps): ReactElement {
     const { filledCount, segmentCount, fillColor, trackColor } = props;
     return (
         <Row gap={1} aria-hidden>
             {Array.from({ length: segmentCount }, (_, index) => (
-                <View
-                    key={index}
-                    style={styles.segment(index < filledCount ? fillColor : trackColor)}
-                />
+                <Segment key={index} color={index < filledCount ? fillColor : trackColor} />
             ))}
         </Row>
     );

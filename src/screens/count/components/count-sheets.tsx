@@ -51,6 +51,6 @@ function StopConfirmation(): ReactElement {
 export function CountSheets(): ReactElement | null {
     const result = useCount((state) => state.result);
     const phase = useCountPhase();
-    if (result) return <ResultCard count={result} />;
+    if (phase === 'result' && result) return <ResultCard count={result} />;
     return phase === 'confirmingStop' ? <StopConfirmation /> : null;
 }

@@ -23,13 +23,31 @@ function hasRemovedFocusedControl(previous: CountPhase, next: CountPhase): boole
     return next === 'idle' || (previous === 'confirmingStop' && next === 'active');
 }
 
-/** The invisible surface under the number and the illustration. Every touch-down is a kick. */
-export function TapTarget({ onKick }: { onKick: (kickNumber: number) => void }): ReactElement {
+/** The bump as a screen reader finds it. Separate, so that a kick does not update the gesture. */
+function KickButton({ onActivate }: { onActivate: () => void }): ReactElement {
     const { t, language } = useLocale();
-    const { services, countStore, settingsStore } = useApp();
     const kickCount = useCount(getKickCount);
     const phase = useCountPhase();
-    const targetRef = useFocusOnChange<View, CountPhase>(phase, hasRemovedFocusedControl);
+    const buttonRef = useFocusOnChange<View, CountPhase>(phase, hasRemovedFocusedControl);
+
+    return (
+        <View
+            ref={buttonRef}
+            accessible
+            role="button"
+            aria-label={t('count.recordKick', { kicks: kickCount })}
+            aria-disabled={phase === 'result'}
+            accessibilityLanguage={language}
+            style={styles.fill}
+            {...getActivationProps(onActivate)}
+        />
+    );
+}
+
+/** The invisible surface under the number and the illustration. Every touch-down is a kick. */
+export function TapTarget({ onKick }: { onKick: (kickNumber: number) => void }): ReactElement {
+    const { t } = useLocale();
+    const { services, countStore, settingsStore } = useApp();
 
     function recordKick(): void {
         const kickNumber = countStore.getState().recordKick();
@@ -50,16 +68,7 @@ export function TapTarget({ onKick }: { onKick: (kickNumber: number) => void }):
     return (
         <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.fill}>
-                <View
-                    ref={targetRef}
-                    accessible
-                    role="button"
-                    aria-label={t('count.recordKick', { kicks: kickCount })}
-                    aria-disabled={phase === 'result'}
-                    accessibilityLanguage={language}
-                    style={styles.fill}
-                    {...getActivationProps(recordKick)}
-                />
+                <KickButton onActivate={recordKick} />
             </View>
         </GestureDetector>
     );

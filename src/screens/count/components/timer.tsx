@@ -8,26 +8,23 @@ import { useCount, useServices } from '@/hooks/use-app';
 import { useClockTick } from '@/hooks/use-clock-tick';
 import { useLocale } from '@/hooks/use-locale';
 
-/** Reads the clock when it mounts, and each second while `startedAt` is set. */
-function TimerText({ startedAt }: { startedAt: number | null }): ReactElement {
+/** Ticks only while Count is in front. */
+export function Timer(): ReactElement {
     const { formatElapsed } = useLocale();
     const { clock } = useServices();
-    const [nowMs, setNowMs] = useState(() => clock.getNowMs());
-    const elapsedMs = useCount(({ activeCount, result }) =>
-        activeCount ? getElapsedMs(activeCount, nowMs) : (result?.durationSec ?? 0) * SECOND_MS,
-    );
-    useClockTick(startedAt, SECOND_MS, () => setNowMs(clock.getNowMs()));
+    const isFocused = useIsFocused();
+    const startedAt = useCount((state) => state.activeCount?.startedAt ?? null);
+    const [nowMs, setNowMs] = useState(0);
+    useClockTick(isFocused ? startedAt : null, SECOND_MS, () => setNowMs(clock.getNowMs()));
 
+    const elapsedText = useCount(({ activeCount, result }) =>
+        formatElapsed(
+            activeCount ? getElapsedMs(activeCount, nowMs) : (result?.durationSec ?? 0) * SECOND_MS,
+        ),
+    );
     return (
         <Text variant="figure" weight="bold" isTabular>
-            {formatElapsed(elapsedMs)}
+            {elapsedText}
         </Text>
     );
-}
-
-/** Ticks only while Count is in front. The key makes it read the clock again on return. */
-export function Timer(): ReactElement {
-    const isFocused = useIsFocused();
-    const startedAt = useCount((state) => (isFocused && state.activeCount?.startedAt) || null);
-    return <TimerText key={startedAt} startedAt={startedAt} />;
 }

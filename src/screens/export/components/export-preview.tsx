@@ -8,8 +8,8 @@ import { GroupRow } from '@/components/layout/group-row';
 import { Section } from '@/components/layout/section';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
+import type { RangeOverview } from '@/crud/overview';
 import { useSettings } from '@/hooks/use-app';
-import type { RangeOverview } from '@/hooks/use-history-queries';
 import { useLocale } from '@/hooks/use-locale';
 import { formatPeriod } from '@/locale/phrases';
 
