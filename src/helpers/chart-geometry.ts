@@ -28,7 +28,6 @@ interface Circle {
 }
 
 export interface ChartGeometry {
-    columnWidth: number;
     gridLines: { minutes: number; y: number }[];
     /** Each day's shortest completed count. */
     bars: { x: number; y: number; width: number; height: number; rx: number }[];
@@ -77,7 +76,7 @@ export function calculateChartGeometry(data: ChartData, frame: ChartFrame): Char
         minutes: index * stepMin,
         y: axisY - index * stepMin * 60 * heightPerSec,
     }));
-    const geometry: ChartGeometry = { columnWidth, gridLines, bars: [], dots: [], rings: [] };
+    const geometry: ChartGeometry = { gridLines, bars: [], dots: [], rings: [] };
 
     for (const { day, completedDurationsSec, stoppedCount } of data.days) {
         const cx = getDayCenterX(data.period, frame, day);

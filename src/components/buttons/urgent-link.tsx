@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useIsLargeText } from '@/hooks/use-is-large-text';
@@ -9,6 +10,8 @@ import { Icon } from '../icons/icon';
 import { Pressable } from '../primitives/pressable';
 import { Text } from '../primitives/text';
 
+const MIN_CHEVRON_SCREEN_WIDTH = 360;
+
 function openUrgent(): void {
     router.navigate('/urgent');
 }
@@ -16,6 +19,8 @@ function openUrgent(): void {
 export function UrgentLink({ onPress = openUrgent }: { onPress?: () => void }): ReactElement {
     const { t } = useLocale();
     const isLargeText = useIsLargeText();
+    const hasRoomForChevron =
+        useWindowDimensions().width >= MIN_CHEVRON_SCREEN_WIDTH && !isLargeText;
     const label = t('safety.urgentLink');
 
     return (
@@ -29,7 +34,7 @@ export function UrgentLink({ onPress = openUrgent }: { onPress?: () => void }): 
             >
                 {label}
             </Text>
-            {!isLargeText && <Icon name="forward" color="link" />}
+            {hasRoomForChevron && <Icon name="forward" color="link" />}
         </Pressable>
     );
 }

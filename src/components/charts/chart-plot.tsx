@@ -13,16 +13,16 @@ interface ChartPlotProps {
 
 export function ChartPlot({ frame, geometry, selectedX }: ChartPlotProps): ReactElement {
     const { colors } = useUnistyles().theme;
-    const { gridLines, bars, dots, rings, columnWidth } = geometry;
+    const { gridLines, bars, dots, rings } = geometry;
 
     return (
         <Svg width={frame.width} height={frame.height}>
-            <Rect
-                x={selectedX - columnWidth / 2}
-                width={columnWidth}
-                height={frame.height}
-                rx={Math.min(columnWidth / 2, 8)}
-                fill={colors.surfaceRaised}
+            <Line
+                x1={selectedX}
+                x2={selectedX}
+                y2={gridLines[0]?.y}
+                stroke={colors.textMuted}
+                strokeDasharray="2 3"
             />
             {gridLines.map(({ y }) => (
                 <Line key={y} x2={frame.width} y1={y} y2={y} stroke={colors.border} />
