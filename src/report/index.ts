@@ -60,7 +60,7 @@ function renderFacts(report: Report, locale: Locale): Markup {
     return html`<dl>${facts}</dl>`;
 }
 
-/** The whole document. The guidance comes before the data, so it is always on the first page. */
+/** The complete HTML. The guidance comes before the data, so it is always on the first page. */
 export function renderReport(report: Report, locale: Locale): string {
     const { t } = locale;
     return html`<!doctype html>

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act } from 'expo-router/testing-library';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/time';
 import {
