@@ -2,6 +2,8 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+const MIN_SCROLL_HEIGHT = 56;
+
 /** Content over the tap target. It takes no touches itself, unless it has to scroll to fit. */
 export function OverflowScroll({ children }: PropsWithChildren): ReactElement {
     const [availableHeight, setAvailableHeight] = useState(Infinity);
@@ -20,7 +22,7 @@ export function OverflowScroll({ children }: PropsWithChildren): ReactElement {
         <View
             pointerEvents={isOverflowing ? 'auto' : 'box-none'}
             onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
-            style={styles.container}
+            style={[styles.container, isOverflowing && styles.scrolling]}
         >
             {isOverflowing ? <ScrollView persistentScrollbar>{content}</ScrollView> : content}
         </View>
@@ -29,4 +31,5 @@ export function OverflowScroll({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
     container: { flexShrink: 1, overflow: 'hidden' },
+    scrolling: { minHeight: MIN_SCROLL_HEIGHT },
 });

@@ -1,9 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import * as categoriesByLanguage from 'make-plural/pluralCategories';
+
 import { ARTICLES } from '@/constants/articles';
 
 import { LANGUAGE_CODES } from '../languages';
+import { createLocale } from '../locale';
 import { RESOURCES } from '.';
 
 const NAMESPACES = ['screens', 'safety', 'articles', 'weeks'];
@@ -58,7 +61,8 @@ describe.each(LANGUAGE_CODES)('%s', (code) => {
     });
 
     test('has every CLDR plural category', () => {
-        const expectedCategories = new Intl.PluralRules(code).resolvedOptions().pluralCategories;
+        // The app's rules come from make-plural, whose CLDR version can differ from Node's.
+        const expectedCategories = [...categoriesByLanguage[code.split('-')[0]].cardinal];
         const messages = readMessages(code);
         for (const key of Object.keys(english).filter((key) => typeof english[key] !== 'string')) {
             expect([key, Object.keys(messages[key]).sort()]).toEqual([
@@ -66,6 +70,12 @@ describe.each(LANGUAGE_CODES)('%s', (code) => {
                 expectedCategories.sort(),
             ]);
         }
+    });
+
+    test('translates a plural for every count up to 200', () => {
+        const { t } = createLocale(code, { regionCode: null, uses24HourClock: null });
+        const texts = Array.from({ length: 201 }, (_, count) => t('common.counts', { count }));
+        expect(texts.filter((text) => text.includes('[missing'))).toEqual([]);
     });
 
     test('has no digit on Urgent', () => {

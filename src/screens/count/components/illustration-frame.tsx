@@ -13,7 +13,8 @@ const DIMMED_OPACITY = 0.45;
 export function IllustrationFrame({ children }: PropsWithChildren): ReactElement {
     const isLargeText = useIsLargeText();
     const [isLegible, setIsLegible] = useState(true);
-    const opacity = useCountPhase() === 'result' ? DIMMED_OPACITY : 1;
+    const phase = useCountPhase();
+    const opacity = phase === 'result' ? DIMMED_OPACITY : 1;
 
     return (
         <View
@@ -22,7 +23,7 @@ export function IllustrationFrame({ children }: PropsWithChildren): ReactElement
             onLayout={({ nativeEvent }) =>
                 setIsLegible(nativeEvent.layout.height >= MIN_LEGIBLE_HEIGHT)
             }
-            style={styles.frame(isLegible ? opacity : 0, isLargeText)}
+            style={styles.frame(isLegible ? opacity : 0, isLargeText && phase === 'idle')}
         >
             {children}
         </View>
@@ -30,10 +31,10 @@ export function IllustrationFrame({ children }: PropsWithChildren): ReactElement
 }
 
 const styles = StyleSheet.create((theme) => ({
-    frame: (opacity: number, isLargeText: boolean) => ({
+    frame: (opacity: number, reservesSpace: boolean) => ({
         flex: 1,
-        // Large text may have to scroll, and then this space is what remains to be tapped.
-        minHeight: isLargeText ? MIN_LEGIBLE_HEIGHT + theme.space(2) : 0,
+        // A large idle prompt may have to scroll, and then this space is what remains to be tapped.
+        minHeight: reservesSpace ? MIN_LEGIBLE_HEIGHT + theme.space(2) : 0,
         marginHorizontal: theme.space(-4),
         marginBottom: theme.space(2),
         overflow: 'hidden',
