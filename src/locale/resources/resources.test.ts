@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import * as categoriesByLanguage from 'make-plural/pluralCategories';
+import * as pluralCategories from 'make-plural/pluralCategories';
 
 import { ARTICLES } from '@/constants/articles';
 
@@ -9,6 +9,7 @@ import { LANGUAGE_CODES } from '../languages';
 import { createLocale } from '../locale';
 import { RESOURCES } from '.';
 
+const CATEGORIES_BY_LANGUAGE = { ...pluralCategories };
 const NAMESPACES = ['screens', 'safety', 'articles', 'weeks'];
 const LANGUAGES_WITHOUT_WORD_BOUNDARIES = ['ja', 'ko', 'zh-Hans', 'zh-Hant'];
 const TRANSLATED_CODES = LANGUAGE_CODES.filter((code) => code !== 'en');
@@ -62,7 +63,7 @@ describe.each(LANGUAGE_CODES)('%s', (code) => {
 
     test('has every CLDR plural category', () => {
         // The app's rules come from make-plural, whose CLDR version can differ from Node's.
-        const expectedCategories = [...categoriesByLanguage[code.split('-')[0]].cardinal];
+        const expectedCategories = [...CATEGORIES_BY_LANGUAGE[code.split('-')[0]].cardinal];
         const messages = readMessages(code);
         for (const key of Object.keys(english).filter((key) => typeof english[key] !== 'string')) {
             expect([key, Object.keys(messages[key]).sort()]).toEqual([
