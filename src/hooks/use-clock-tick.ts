@@ -1,10 +1,10 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from './use-app';
 import { useForeground } from './use-foreground';
 
 /**
- * Calls `onTick` at once, whenever the clock reaches `originMs` plus a multiple of `intervalMs`,
+ * Calls `onTick` whenever the clock reaches `originMs` plus a multiple of `intervalMs`,
  * and on foreground, because timers do not run in the background.
  * A null `originMs` stops the timer.
  */
@@ -18,7 +18,7 @@ export function useClockTick(
 
     useForeground(onTick);
 
-    useLayoutEffect(() => {
+    useEffect(() => {
         if (originMs === null) return;
         let timer: ReturnType<typeof setTimeout>;
         const scheduleTick = (): void => {
@@ -29,7 +29,6 @@ export function useClockTick(
             }, intervalMs - sinceTickMs);
         };
         scheduleTick();
-        handleTick();
         return () => clearTimeout(timer);
     }, [clock, originMs, intervalMs]);
 }
