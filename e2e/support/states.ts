@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { serializeBackup } from '@/helpers/backup';
 
 import { createSampleHistory } from '../../dev/samples/counts';
+import { openCount, passLanguagePicker, waitForText } from './steps';
 
 const PHONE = '+442079460000';
 
@@ -15,22 +16,6 @@ function createBackupText() {
         appearance: 'dark',
     };
     return serializeBackup({ createdAt, settings, counts: createSampleHistory(31, createdAt) });
-}
-
-async function waitForText(preview, key) {
-    await expect(preview.page.getByText(preview.locale.t(key)).first()).toBeAttached();
-}
-
-async function openCount(preview, status) {
-    const name = preview.locale.t(`status.${status}`);
-    await preview.page.getByRole('button', { name }).first().click();
-    await waitForText(preview, 'detail.kickTimes');
-}
-
-async function passLanguagePicker(preview) {
-    await preview.page.getByRole('radio', { name: preview.locale.nativeName, exact: true }).click();
-    await preview.press('common.save');
-    await waitForText(preview, 'welcome.tagline');
 }
 
 /**

@@ -19,6 +19,15 @@ async function sharePdf() {
     await advanceTime(100);
 }
 
+async function reopenDuringHungExport() {
+    const { files } = (await launchOnNewDevice({ counts: COUNTS, url: '/history' })).services;
+    files.writePdf.mockReturnValue(new Promise(() => undefined));
+    await press('Export PDF');
+    await sharePdf();
+    await press('Back');
+    await press('Export PDF');
+}
+
 test('the 28-day export shares a PDF with 3 rows, the notes and the disclaimer', async () => {
     const { files } = (await openExport()).services;
     await sharePdf();
@@ -65,12 +74,7 @@ test('the screen says not to wait for a visit', async () => {
 });
 
 test('a running export blocks another, also after reopening the screen', async () => {
-    const { files } = (await launchOnNewDevice({ counts: COUNTS, url: '/history' })).services;
-    files.writePdf.mockReturnValue(new Promise(() => undefined));
-    await press('Export PDF');
-    await sharePdf();
-    await press('Back');
-    await press('Export PDF');
+    await reopenDuringHungExport();
     expect(screen.getByRole('button', { name: 'Preparing PDF…' })).toBeDisabled();
 });
 
@@ -128,12 +132,7 @@ test('a PDF that is ready while Urgent is open is discarded, not shared', async 
 });
 
 test('a failure is shown also after reopening the screen', async () => {
-    const { files } = (await launchOnNewDevice({ counts: COUNTS, url: '/history' })).services;
-    files.writePdf.mockReturnValue(new Promise(() => undefined));
-    await press('Export PDF');
-    await sharePdf();
-    await press('Back');
-    await press('Export PDF');
+    await reopenDuringHungExport();
     await advanceTime(60_000);
     expect(screen.getByText(ERROR_TEXT)).toBeVisible();
 });
